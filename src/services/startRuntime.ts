@@ -1,0 +1,14 @@
+import type {Device} from '../device/Device';
+import {combineUnsubscribes} from './combineUnsubscribes';
+import {startDeviceSync} from './deviceSync';
+import {startPanelServiceSync} from './panelService';
+import {createRuntime, type Runtime} from './runtime';
+
+const BACKGROUND_SERVICES = [startDeviceSync, startPanelServiceSync];
+
+/** Loads the stored data and starts everything that runs whichever root is showing. */
+export function startRuntime(device: Device): Runtime & {stop(): void} {
+  const runtime = createRuntime(device);
+  const unsubscribes = BACKGROUND_SERVICES.map(startService => startService(runtime));
+  return Object.assign(runtime, {stop: combineUnsubscribes(unsubscribes)});
+}
