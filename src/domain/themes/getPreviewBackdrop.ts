@@ -27,7 +27,7 @@ function createBackdropStops(look: ThemeLook): Colord[] {
     case 'gradient':
       return isDarkPanel
         ? [createTone(last, 50, 11), createTone(first, 42, 20)]
-        : [createTone(last, 45, 42), createTone(first, 55, 58)];
+        : [createTone(accent, 50, 24), createTone(accent, 45, 42)];
     case 'minimal':
       return isDarkPanel
         ? [createTone(first, 14, 48), createTone(first, 14, 30)]
@@ -36,11 +36,11 @@ function createBackdropStops(look: ThemeLook): Colord[] {
     case 'cute':
       return isDarkPanel
         ? [createTone(accent, 50, 72), createTone(last, 36, 48)]
-        : [createTone(accent, 72, 80), createTone(first.rotate(20), 78, 78)];
+        : [createTone(last.rotate(30), 70, 78), createTone(last.rotate(-30), 74, 76)];
   }
 }
 
-/** The stops, top to bottom, of the gradient that replaces the wallpaper behind a preview. */
+/** The stops, top to bottom, of the gradient that replaces the app and the scrim in a preview. */
 export function getPreviewBackdrop(look: ThemeLook): string[] {
   return createBackdropStops(look).map(formatHexColor);
 }
