@@ -1,6 +1,7 @@
-import {useContext} from 'react';
-import {FeedbackContext} from './FeedbackContext';
+import {createContext, useContext} from 'react';
+
+export const ReducedMotionContext = createContext(false);
 
 export function useReducedMotion(): boolean {
-  return useContext(FeedbackContext).isMotionReduced;
+  return useContext(ReducedMotionContext);
 }

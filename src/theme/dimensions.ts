@@ -6,3 +6,10 @@ export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const DISABLED_OPACITY = 0.4;
+
+/** Centers content on tablets and in landscape. */
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;

@@ -8,3 +8,4 @@ export type Spring = (typeof SPRINGS)[keyof typeof SPRINGS];
 
 export const PRESSED_SCALE = 0.97;
 export const PRESSED_OPACITY = 0.7;
+export const EXIT_DURATION_MS = 180;

@@ -13,3 +13,13 @@ export const TEXT_VARIANTS = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** A text input that fills its frame. The frame shows the focus, so the input has no outline. */
+export const INPUT_TEXT = {
+  flex: 1,
+  minWidth: 0,
+  fontFamily: FONT_FAMILY,
+  fontSize: TEXT_VARIANTS.row.fontSize,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} as const satisfies TextStyle;

@@ -1,0 +1,51 @@
+import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACING} from '../../theme/dimensions';
+import {Snackbar} from './Snackbar';
+import {SnackbarContext, type SnackbarController, type SnackbarMessage} from './SnackbarContext';
+
+export function SnackbarHost({children}: {children: ReactNode}) {
+  const insets = useSafeAreaInsets();
+  const [current, setCurrent] = useState<{key: number; message: SnackbarMessage} | null>(null);
+  const [clearances, setClearances] = useState<{height: number}[]>([]);
+
+  const controller = useMemo<SnackbarController>(
+    () => ({
+      show: message => setCurrent(previous => ({key: (previous?.key ?? 0) + 1, message})),
+      addClearance(height) {
+        const clearance = {height};
+        setClearances(all => [...all, clearance]);
+        return () => setClearances(all => all.filter(other => other !== clearance));
+      },
+    }),
+    [],
+  );
+  const dismiss = useCallback(() => setCurrent(null), []);
+  const bottom = Math.max(insets.bottom, ...clearances.map(({height}) => height));
+
+  return (
+    <SnackbarContext value={controller}>
+      <View style={styles.content}>
+        {children}
+        <View
+          aria-live="polite"
+          collapsable={false}
+          style={[styles.region, {bottom, left: insets.left, right: insets.right}]}
+        >
+          {current && <Snackbar key={current.key} message={current.message} onDismiss={dismiss} />}
+        </View>
+      </View>
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+  region: {
+    position: 'absolute',
+    alignItems: 'center',
+    padding: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+});

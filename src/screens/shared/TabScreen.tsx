@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/Text';
+import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
+import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
+import {ScreenFrame} from './ScreenFrame';
+
+interface TabScreenProps extends ScreenBodyProps {
+  title: string;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** Stays in view above the tab bar. It brings its own vertical spacing. */
+  footer?: ReactNode;
+}
+
+export function TabScreen({title, actions, footer, isScrollable = true, children}: TabScreenProps) {
+  return (
+    <ScreenFrame>
+      <View style={[styles.header, isScrollable && CONTENT_COLUMN]}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      <ScreenBody isScrollable={isScrollable}>{children}</ScreenBody>
+      <View style={styles.footer}>{footer}</View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: SPACING.xs,
+  },
+  title: {flex: 1},
+  footer: {...CONTENT_COLUMN, paddingHorizontal: GUTTER},
+});
