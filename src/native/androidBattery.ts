@@ -1,0 +1,5 @@
+import type {Battery} from '../device/Battery';
+import {createNativeObservable} from './createNativeObservable';
+import NativeBattery from './specs/NativeBattery';
+
+export const androidBattery: Battery = createNativeObservable(NativeBattery);
