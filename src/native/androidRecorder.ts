@@ -1,0 +1,18 @@
+import type {Recorder} from '../device/Recorder';
+import {callNative} from './callNative';
+import {createQueueSubscriber} from './createQueueSubscriber';
+import NativeRecorder from './specs/NativeRecorder';
+import {subscribeToNative} from './subscribeToNative';
+
+export const androidRecorder: Recorder = {
+  getState: () => callNative(() => NativeRecorder.getState()),
+  subscribe: listener => subscribeToNative(NativeRecorder.onChanged, listener),
+  start: config => callNative(() => NativeRecorder.start(config)),
+  stop: () => callNative(() => NativeRecorder.stop()),
+  getFreeBytes: () => callNative(() => NativeRecorder.getFreeBytes()),
+  discardInterrupted: () => callNative(() => NativeRecorder.discardInterrupted()),
+  subscribeToOutcomes: createQueueSubscriber({
+    takeItems: () => NativeRecorder.takeOutcomes(),
+    subscribe: onQueued => subscribeToNative(NativeRecorder.onOutcomeQueued, onQueued),
+  }),
+};
