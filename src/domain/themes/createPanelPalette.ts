@@ -70,10 +70,10 @@ function createOnAccent(accent: Colord): Colord {
   return [WHITE, darkShade].find(color => color.contrast(accent) >= ON_ACCENT_CONTRAST) ?? BLACK;
 }
 
-function createDecorations(style: ThemeStyle, accent: Colord, text: Colord): Decorations {
+function createDecorations(look: ThemeLook, accent: Colord, text: Colord): Decorations {
   const none = {panelBorder: null, tileBorder: null, glow: null, pattern: null};
   const isDarkPanel = isLightColor(text);
-  switch (style) {
+  switch (look.style) {
     case 'glass':
       return {
         ...none,
@@ -88,7 +88,9 @@ function createDecorations(style: ThemeStyle, accent: Colord, text: Colord): Dec
         glow: accent.alpha(0.55).toRgbString(),
       };
     case 'cute':
-      return {...none, pattern: WHITE.alpha(isDarkPanel ? 0.12 : 0.65).toRgbString()};
+      return look.bgType === 'image'
+        ? none
+        : {...none, pattern: WHITE.alpha(isDarkPanel ? 0.12 : 0.65).toRgbString()};
     default:
       return none;
   }
@@ -118,11 +120,12 @@ export function createPanelPalette(
   const tile = createTileColor(look.style, opaqueStops, text);
 
   const middleStop = opaqueStops[Math.floor(opaqueStops.length / 2)] ?? BLACK;
-  const sheet = isLightColor(text) ? compositeColor(tile, middleStop) : middleStop;
+  // A flat dark sheet needs a lighter tone to separate from the panel; over an image it does not.
+  const sheet = isLightColor(text) && !isImage ? compositeColor(tile, middleStop) : middleStop;
   const surfaces = [...listSurfaces(opaqueStops, opacity, tile), compositeColor(tile, sheet)];
 
   return {
-    ...createDecorations(look.style, accent, text),
+    ...createDecorations(look, accent, text),
     scrim: SCRIM.toRgbString(),
     background: layers.map(({fill}) => fill.alpha(fill.alpha() * opacity).toRgbString()),
     imageOpacity: isImage ? opacity : 0,

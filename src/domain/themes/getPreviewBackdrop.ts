@@ -8,6 +8,12 @@ function createTone(source: Colord, maxSaturation: number, lightness: number): C
   return colord({h, s: Math.min(maxSaturation, s * 2.5), l: lightness});
 }
 
+/** Greens, cyans and yellows are much brighter than other hues at the same HSL lightness. */
+function limitBrightness(color: Colord, maxBrightness: number): Colord {
+  const excess = Math.max(0, color.brightness() - maxBrightness);
+  return color.desaturate(excess * 1.4).darken(excess * 0.6);
+}
+
 function createBackdropStops(look: ThemeLook): Colord[] {
   const stops = getBackgroundStops(look);
   const accent = colord(look.accent);
@@ -18,7 +24,7 @@ function createBackdropStops(look: ThemeLook): Colord[] {
   switch (look.style) {
     case 'glass': {
       const sources = stops.length > 1 ? stops : [first.rotate(-30), first, first.rotate(40)];
-      return sources.map(source => createTone(source, 92, 64));
+      return sources.map(source => limitBrightness(createTone(source, 88, 65), 0.56));
     }
     case 'neon':
       return [createTone(first, 65, 16), createTone(last, 75, 22), createTone(first, 60, 6)];
@@ -36,7 +42,9 @@ function createBackdropStops(look: ThemeLook): Colord[] {
     case 'cute':
       return isDarkPanel
         ? [createTone(accent, 50, 72), createTone(last, 36, 48)]
-        : [createTone(last.rotate(30), 70, 78), createTone(last.rotate(-30), 74, 76)];
+        : [last.rotate(24), last.rotate(-24)].map(source =>
+            limitBrightness(createTone(source, 74, 78), 0.73),
+          );
   }
 }
 
