@@ -1,0 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
+<resources>
+    <string name="widget_open_panel">Open panel</string>
+    <string name="widget_open_panel_description">Open your control panel with one tap</string>
+    <string name="widget_mini_panel">Mini panel</string>
+    <string name="widget_mini_panel_description">Flashlight, Do Not Disturb, auto-rotate and ring mode</string>
+    <string name="widget_flashlight">Flashlight</string>
+    <string name="widget_dnd">Do Not Disturb</string>
+    <string name="widget_rotation">Auto-rotate</string>
+    <string name="widget_ring_mode">Ring mode</string>
+</resources>
