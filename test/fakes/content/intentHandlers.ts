@@ -62,6 +62,7 @@ export const SYSTEM_PAGES: Record<string, SystemPage> = {
   'android.settings.ZEN_MODE_PRIORITY_SETTINGS': {title: 'Do Not Disturb'},
   'android.settings.DISPLAY_SETTINGS': {title: 'Display'},
   'android.settings.AUTO_ROTATE_SETTINGS': {title: 'Auto-rotate screen', minApiLevel: 31},
+  'android.settings.INTERNAL_STORAGE_SETTINGS': {title: 'Storage'},
   'android.settings.DATE_SETTINGS': {title: 'Date & time'},
   'android.settings.BATTERY_SAVER_SETTINGS': {title: 'Battery Saver'},
   'android.intent.action.POWER_USAGE_SUMMARY': {title: 'Battery'},

@@ -45,7 +45,6 @@ export function createFakeOverlay(system: System, panel: PanelWindow) {
 
   function killService() {
     saved.isServiceRunning = false;
-    panel.remove();
     events.serviceStopped.emit('panel-service');
   }
 
@@ -56,6 +55,7 @@ export function createFakeOverlay(system: System, panel: PanelWindow) {
 
   events.grantChanged.subscribe(({key, isGranted}) => {
     if (key === 'overlay' && !isGranted) {
+      panel.remove();
       killService();
     }
   });

@@ -1,5 +1,6 @@
 import {DeviceError} from '../../../src/device/DeviceError';
 import type {Torch, TorchState} from '../../../src/device/Torch';
+import {clampInteger} from '../core/clampInteger';
 import type {System} from '../system/createSystem';
 
 export function createFakeTorch(system: System, isOwnCameraActive: () => boolean) {
@@ -45,10 +46,7 @@ export function createFakeTorch(system: System, isOwnCameraActive: () => boolean
     },
     async setLevel(value) {
       assertAvailable();
-      if (!Number.isInteger(value) || value < 1 || value > maxLevel) {
-        throw new DeviceError('unavailable', `level ${value} is not an integer in 1..${maxLevel}`);
-      }
-      level = value;
+      level = clampInteger(value, 1, maxLevel);
       return getState();
     },
   };

@@ -2,7 +2,7 @@ import type {OverlayState, PanelBounds} from '../../../src/device/Overlay';
 import type {CancelTimer} from '../core/createTimeline';
 import type {System} from './createSystem';
 
-export const CLOSE_TIMEOUT_MS = 600;
+const CLOSE_TIMEOUT_MS = 400;
 
 /** The overlay window that holds the panel. */
 export function createPanelWindow({timeline, events}: System) {
@@ -39,7 +39,7 @@ export function createPanelWindow({timeline, events}: System) {
   }
 
   events.focusLost.subscribe(startClose);
-  events.screenTurnedOff.subscribe(startClose);
+  events.screenTurnedOff.subscribe(remove);
   events.processKilled.subscribe(() => {
     remove();
     bounds = null;
