@@ -5,7 +5,7 @@
     <string name="widget_mini_panel">Mini panel</string>
     <string name="widget_mini_panel_description">Flashlight, Do Not Disturb, auto-rotate and ring mode</string>
     <string name="widget_flashlight">Flashlight</string>
-    <string name="widget_dnd">Do Not Disturb</string>
-    <string name="widget_rotation">Auto-rotate</string>
-    <string name="widget_ring_mode">Ring mode</string>
+    <string name="widget_dnd">DND</string>
+    <string name="widget_rotation">Rotate</string>
+    <string name="widget_ring_mode">Sound</string>
 </resources>
