@@ -1,12 +1,12 @@
 import type {Recorder} from '../device/Recorder';
 import {callNative} from './callNative';
+import {createNativeObservable} from './createNativeObservable';
 import {createQueueSubscriber} from './createQueueSubscriber';
 import NativeRecorder from './specs/NativeRecorder';
 import {subscribeToNative} from './subscribeToNative';
 
 export const androidRecorder: Recorder = {
-  getState: () => callNative(() => NativeRecorder.getState()),
-  subscribe: listener => subscribeToNative(NativeRecorder.onChanged, listener),
+  ...createNativeObservable(NativeRecorder),
   start: config => callNative(() => NativeRecorder.start(config)),
   stop: () => callNative(() => NativeRecorder.stop()),
   getFreeBytes: () => callNative(() => NativeRecorder.getFreeBytes()),
