@@ -1,10 +1,9 @@
 import type {SystemActions} from '../device/SystemActions';
 import {callNative} from './callNative';
+import {createNativeObservable} from './createNativeObservable';
 import NativeSystemActions from './specs/NativeSystemActions';
-import {subscribeToNative} from './subscribeToNative';
 
 export const androidSystemActions: SystemActions = {
-  getState: () => callNative(() => NativeSystemActions.getState()),
-  subscribe: listener => subscribeToNative(NativeSystemActions.onChanged, listener),
+  ...createNativeObservable(NativeSystemActions),
   perform: action => callNative(() => NativeSystemActions.perform(action)),
 };
