@@ -1,0 +1,5 @@
+import type {FakePhone} from '../../test/fakes/createFakePhone';
+
+export interface PhoneProps {
+  phone: FakePhone;
+}
