@@ -1,0 +1,3 @@
+export default async function tearDownPreview() {
+  await globalThis.previewServer.close();
+}
