@@ -1,0 +1,25 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useReducedMotion} from '../components/useReducedMotion';
+import {GuideScreen} from '../screens/guide/GuideScreen';
+import type {StackParamList} from '../screens/routes';
+import {SetupCheckScreen} from '../screens/setupCheck/SetupCheckScreen';
+import {TabNavigator} from './TabNavigator';
+import {useLaunchTargets} from './useLaunchTargets';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** With Metro's inline requires, `getComponent` evaluates a screen's module on its first visit. */
+export function StackNavigator() {
+  const isMotionReduced = useReducedMotion();
+  useLaunchTargets();
+
+  return (
+    <Stack.Navigator
+      screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="SetupCheck" getComponent={() => SetupCheckScreen} />
+      <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import {Icon} from '../components/Icon';
+import type {IconName} from '../domain/icon';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import type {TabParamList} from '../screens/routes';
+import {TabBar} from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+function createTabOptions(icon: IconName): BottomTabNavigationOptions {
+  return {tabBarIcon: ({color, size}) => <Icon name={icon} color={color} size={size} />};
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} options={createTabOptions('home')} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import {RowGroup} from '../../components/RowGroup';
+import {useData} from '../../services/hooks';
+import {GuideLink} from '../guide/GuideLink';
+import {TabScreen} from '../shared/TabScreen';
+import {DamagedDataNotice} from './DamagedDataNotice';
+import {FirstLaunchCard} from './FirstLaunchCard';
+import {SetupCheckRow} from './SetupCheckRow';
+import {StatusCard} from './StatusCard';
+import {usePanelService} from './usePanelService';
+
+export function HomeScreen() {
+  const service = usePanelService();
+  const hasCompletedSetup = useData(({settings}) => settings.hasCompletedSetup);
+  const isFirstLaunch = !hasCompletedSetup && service.status === 'off';
+
+  return (
+    <TabScreen title="Sidelight">
+      <DamagedDataNotice />
+      {isFirstLaunch ? <FirstLaunchCard service={service} /> : <StatusCard service={service} />}
+      {service.status === 'stopped' && <GuideLink />}
+      <RowGroup>
+        <SetupCheckRow />
+      </RowGroup>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {Row} from '../../components/Row';
+import {formatFixCount, type SetupCheck} from '../../domain/setupCheck';
+import {useColors} from '../../theme/ColorsContext';
+import {useSetupCheck} from '../setupCheck/useSetupCheck';
+
+function summarizeCheck(check: SetupCheck | null): string {
+  if (!check) {
+    return 'Permissions and battery';
+  }
+  const missingCount = check.missingKeys.length;
+  return missingCount === 0 ? 'Everything you use is ready' : formatFixCount(missingCount);
+}
+
+export function SetupCheckRow() {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const check = useSetupCheck();
+  const hasProblem = Boolean(check?.missingKeys.length);
+
+  return (
+    <Row
+      icon={hasProblem ? 'alert-circle' : 'shield-check'}
+      iconColor={hasProblem ? colors.warningIcon : undefined}
+      title="Setup check"
+      subtitle={summarizeCheck(check)}
+      hasChevron
+      onPress={() => navigation.navigate('SetupCheck')}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import {StyleSheet, View} from 'react-native';
+import {Button, type ButtonProps} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
+import {useData} from '../../services/hooks';
+import {SPACING} from '../../theme/dimensions';
+import {StatusHeader} from './StatusHeader';
+import type {HomeStatus, PanelService} from './usePanelService';
+
+export function StatusCard({service}: {service: PanelService}) {
+  const {status, turnOn, turnOff, openPanel} = service;
+  const side = useData(({handle}) => handle.side);
+  const ready = {
+    message: `Swipe in from the ${side} edge to open your panel.`,
+    action: {title: 'Open panel', onPress: openPanel},
+  };
+  const contentByStatus: Record<HomeStatus, {message: string; action: ButtonProps}> = {
+    checking: ready,
+    running: ready,
+    off: {...ready, message: 'Turn it on to get the handle on the edge of your screen.'},
+    stopped: {
+      message: 'Your phone closed Sidelight in the background.',
+      action: {title: 'Restart', onPress: turnOn},
+    },
+    needsPermission: {
+      message: 'Sidelight is no longer allowed to appear over other apps.',
+      action: {title: 'Allow', onPress: turnOn},
+    },
+  };
+  const {message, action} = contentByStatus[status];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.details}>
+        <StatusHeader status={status} onTurnOn={turnOn} onTurnOff={turnOff} />
+        <Text tone="secondary" style={styles.message}>
+          {message}
+        </Text>
+        <Button {...action} variant="filled" isCompact />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', gap: 14, padding: 10},
+  details: {flex: 1, paddingRight: SPACING.xs},
+  message: {flexGrow: 1, marginBottom: SPACING.sm},
+});

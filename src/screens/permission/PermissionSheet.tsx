@@ -1,0 +1,61 @@
+import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
+import {Row} from '../../components/Row';
+import {RowGroup} from '../../components/RowGroup';
+import {Sheet} from '../../components/Sheet';
+import {StepNumber} from '../../components/StepNumber';
+import {useDevice} from '../../device/DeviceContext';
+import {PERMISSION_CATALOG} from '../../domain/permissionCatalog';
+import {canBeRestricted} from '../../domain/permissionPages';
+import {getObstacleHelp} from './obstacleHelp';
+import {PermissionExplanation} from './PermissionExplanation';
+import {PermissionHeading} from './PermissionHeading';
+import type {PermissionRequest} from './permissionRequest';
+import {usePermissionSteps} from './usePermissionSteps';
+
+export function PermissionSheet({request}: {request: PermissionRequest}) {
+  const {apiLevel} = useDevice().info;
+  const {step, proceed, showRestrictedHelp} = usePermissionSteps(request);
+  const definition = PERMISSION_CATALOG[request.key];
+  const help = step === 'explanation' ? null : getObstacleHelp(step, definition.name);
+  const {icon, title, summary} = help ?? definition;
+  const actionTitle = help ? help.actionTitle : (definition.consentTitle ?? 'Continue');
+  const mayBeRestricted = request.wasDenied && canBeRestricted(request.key, apiLevel);
+  const dismiss = () => request.finish('dismissed');
+
+  return (
+    <Sheet
+      title={title}
+      isTitleHidden
+      onClose={dismiss}
+      footer={
+        <ButtonRow>
+          <Button title={actionTitle === null ? 'Close' : 'Not now'} onPress={dismiss} />
+          {actionTitle !== null && (
+            <Button title={actionTitle} variant="filled" onPress={proceed} />
+          )}
+        </ButtonRow>
+      }
+    >
+      <PermissionHeading icon={icon} title={title} summary={summary} />
+      {!help && <PermissionExplanation definition={definition} />}
+      {!help && mayBeRestricted && (
+        <RowGroup>
+          <Row
+            icon="help-circle"
+            title="Is the switch grayed out?"
+            hasChevron
+            onPress={showRestrictedHelp}
+          />
+        </RowGroup>
+      )}
+      {help && help.instructions.length > 0 && (
+        <RowGroup>
+          {help.instructions.map((text, index) => (
+            <Row key={text} leading={<StepNumber value={index + 1} />} title={text} />
+          ))}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import {createContext, useContext} from 'react';
+
+/** A panel flow is a task that the panel sent the user into the app for, such as a grant. */
+export interface PanelFlow {
+  /** No ad shows while this is true. */
+  isActive: boolean;
+  /**
+   * Stable. The returned function ends the flow and reveals the app that the user was in, unless a
+   * later flow has replaced it.
+   */
+  begin(): () => void;
+  /** Stable. Ends the flow and stays in the app. */
+  cancel(): void;
+}
+
+export const PanelFlowContext = createContext<PanelFlow | null>(null);
+
+export function usePanelFlow(): PanelFlow {
+  const panelFlow = useContext(PanelFlowContext);
+  if (!panelFlow) {
+    throw new Error('usePanelFlow was called outside a PanelFlowProvider');
+  }
+  return panelFlow;
+}
