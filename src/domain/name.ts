@@ -3,8 +3,11 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
 export const MAX_NAME_LENGTH = 30;
 
-/** Bounds the bytes of a name, since one visible character can hold any number of code points. */
-const MAX_NAME_CODE_UNITS = 400;
+/**
+ * Bounds the bytes of a name, since one visible character can hold any number of code points.
+ * Up to this bound a theme's share code stays within 2,000 characters.
+ */
+const MAX_NAME_CODE_UNITS = 390;
 
 /** Counts characters as a reader does: a flag or a family emoji is one. */
 export function countCharacters(text: string): number {

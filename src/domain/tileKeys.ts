@@ -53,3 +53,7 @@ export const TILE_KINDS = [
   'screenshot',
 ] as const;
 export type TileKind = (typeof TILE_KINDS)[number];
+
+export function isKeyOf<Key extends TileKey>(keys: readonly Key[], key: TileKey): key is Key {
+  return keys.some(candidate => candidate === key);
+}

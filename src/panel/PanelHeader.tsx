@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+import {formatShortDate, getTimeOfDay, getTimeParts} from '../domain/localTime';
+import {useDeviceState, useRuntime} from '../services/hooks';
+import {openApp} from '../services/leavePanel';
+import {usePanelStyle} from './PanelStyleContext';
+import {PanelIconButton} from './parts/PanelIconButton';
+import {PanelText} from './parts/PanelText';
+import {usePanelActions} from './usePanelActions';
+
+export function PanelHeader() {
+  const runtime = useRuntime();
+  const {report} = usePanelActions();
+  const {metrics} = usePanelStyle();
+  const {time, date} = useDeviceState(({clock}) => ({
+    time: clock && getTimeParts(getTimeOfDay(clock.localDateTime), clock.is24Hour).digits,
+    date: clock && formatShortDate(clock.localDateTime),
+  }));
+  return (
+    <View style={[styles.header, {paddingLeft: metrics.padding + 6}]}>
+      <View accessible style={styles.clock}>
+        <PanelText variant="display" isTabular style={styles.time}>
+          {time}
+        </PanelText>
+        <PanelText variant="body" isSecondary style={styles.date}>
+          {date}
+        </PanelText>
+      </View>
+      <PanelIconButton
+        icon="edit-2"
+        label="Edit layout"
+        onPress={() => report(openApp(runtime, 'layout'))}
+      />
+      <PanelIconButton
+        icon="settings"
+        label="Sidelight settings"
+        onPress={() => report(openApp(runtime, 'settings'))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {zIndex: 1, flexDirection: 'row', alignItems: 'center', padding: 6, paddingBottom: 2},
+  clock: {flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 8},
+  time: {letterSpacing: -0.8},
+  date: {flexShrink: 1},
+});

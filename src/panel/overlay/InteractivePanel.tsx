@@ -1,0 +1,50 @@
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {useRuntime} from '../../services/hooks';
+import {isPanelShowing} from '../../store/deviceStore';
+import {subscribeToSelection} from '../../store/subscribeToSelection';
+import {Panel} from '../Panel';
+import {createPanelUiStore, EMPTY_PANEL_UI, PanelUiContext} from '../panelUiStore';
+import {NoticeBanner} from './NoticeBanner';
+import {PagedTiles} from './PagedTiles';
+import {SheetLayer} from './SheetLayer';
+
+/** The overlay's panel, with the sheet and the notice that its tiles can show. */
+export function InteractivePanel({maxHeight}: {maxHeight: number}) {
+  const {deviceStore} = useRuntime();
+  const [uiStore] = useState(createPanelUiStore);
+  const {notice, sheet} = useStore(uiStore);
+  const dismissNotice = useCallback(() => uiStore.setState({notice: null}), [uiStore]);
+
+  useEffect(
+    () =>
+      subscribeToSelection(deviceStore, isPanelShowing, isShowing => {
+        if (!isShowing) {
+          uiStore.setState(EMPTY_PANEL_UI, true);
+        }
+      }),
+    [deviceStore, uiStore],
+  );
+
+  const panel = useMemo(
+    () => (
+      <Panel maxHeight={maxHeight}>
+        <PagedTiles />
+      </Panel>
+    ),
+    [maxHeight],
+  );
+
+  return (
+    <PanelUiContext value={uiStore}>
+      <View style={styles.layers}>
+        <View aria-hidden={sheet !== null}>{panel}</View>
+        {sheet !== null && <SheetLayer maxHeight={maxHeight}>{sheet}</SheetLayer>}
+        {notice && <NoticeBanner notice={notice} onDismiss={dismissNotice} />}
+      </View>
+    </PanelUiContext>
+  );
+}
+
+const styles = StyleSheet.create({layers: {flexDirection: 'row'}});
