@@ -41,3 +41,16 @@ export function toEpochMs(localDateTime: string, timeZone: string): number {
   const isValid = (epochMs: number) => applyOffsetAt(epochMs) === epochMs;
   return [withEarlierOffset, withLaterOffset].find(isValid) ?? withEarlierOffset;
 }
+
+/** As Kotlin's `AlarmTime`: a skipped time is due when the gap ends, a repeated one at its next instant. */
+export function toAlarmEpochMs(localDateTime: string, timeZone: string, nowMs: number): number {
+  let epochMs = toEpochMs(localDateTime, timeZone);
+  while (toLocalDateTime(epochMs - MINUTE_MS, timeZone) > localDateTime) {
+    epochMs -= MINUTE_MS;
+  }
+  const offsetChangeMinutes =
+    getUtcOffsetMinutes(epochMs, timeZone) - getUtcOffsetMinutes(epochMs + DAY_MS, timeZone);
+  const laterEpochMs = epochMs + offsetChangeMinutes * MINUTE_MS;
+  const isRepeated = toLocalDateTime(laterEpochMs, timeZone) === localDateTime;
+  return isRepeated && epochMs <= nowMs ? laterEpochMs : epochMs;
+}

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   getUtcOffsetMinutes,
   MINUTE_MS,
+  toAlarmEpochMs,
   toEpochMs,
   toLocalDateTime,
 } from '../core/timeZones';
@@ -26,6 +27,8 @@ export function createFakeClock(system: System, isUiVisible: () => boolean) {
 
   const getEpochMs = () => bootEpochMs + timeline.getElapsedMs();
   const resolveLocalTime = (localDateTime: string) => toEpochMs(localDateTime, settings.timeZone);
+  const resolveAlarmTime = (localDateTime: string) =>
+    toAlarmEpochMs(localDateTime, settings.timeZone, getEpochMs());
 
   const getState = (): ClockState => ({
     localDateTime: toLocalDateTime(getEpochMs(), settings.timeZone),
@@ -85,7 +88,7 @@ export function createFakeClock(system: System, isUiVisible: () => boolean) {
     },
   };
 
-  return {module, controls, getEpochMs, resolveLocalTime, clockChanged};
+  return {module, controls, getEpochMs, resolveAlarmTime, clockChanged};
 }
 
 export type FakeClock = ReturnType<typeof createFakeClock>;

@@ -115,6 +115,8 @@ export function createFakeRecorder(system: System, panel: PanelWindow) {
       assertCanStart(config);
       consentCount++;
       enterPhase({phase: 'consent'});
+      // An overlay would stay above the consent prompt.
+      panel.remove();
       prompts.show('captureConsent', {}, isGiven =>
         isGiven ? runCountdown(config, config.countdownSec) : finish({type: 'cancelled'}),
       );

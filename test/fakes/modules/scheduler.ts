@@ -43,7 +43,7 @@ export function createFakeScheduler(system: System, clock: FakeClock) {
     async setAlarm(times) {
       const isExact = grants.isGranted('exactAlarms');
       const epochMs = Math.min(
-        times.scheduleAt === null ? Infinity : clock.resolveLocalTime(times.scheduleAt),
+        times.scheduleAt === null ? Infinity : clock.resolveAlarmTime(times.scheduleAt),
         times.restoreAtEpochMs ?? Infinity,
       );
       replaceAlarm(epochMs === Infinity ? null : {...times, epochMs, isExact});
