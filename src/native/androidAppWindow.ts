@@ -1,12 +1,11 @@
 import type {AppWindow} from '../device/AppWindow';
 import {parseLaunchTarget} from '../domain/launchTarget';
 import {callNative} from './callNative';
+import {createNativeObservable} from './createNativeObservable';
 import NativeAppWindow from './specs/NativeAppWindow';
-import {subscribeToNative} from './subscribeToNative';
 
 export const androidAppWindow: AppWindow = {
-  getState: () => callNative(() => NativeAppWindow.getState()),
-  subscribe: listener => subscribeToNative(NativeAppWindow.onChanged, listener),
+  ...createNativeObservable(NativeAppWindow),
   open: target => callNative(() => NativeAppWindow.open(target)),
   takeLaunchTarget: () =>
     callNative(async () => parseLaunchTarget(await NativeAppWindow.takeLaunchTarget())),

@@ -1,11 +1,10 @@
 import type {Overlay} from '../device/Overlay';
 import {callNative} from './callNative';
+import {createNativeObservable} from './createNativeObservable';
 import NativeOverlay from './specs/NativeOverlay';
-import {subscribeToNative} from './subscribeToNative';
 
 export const androidOverlay: Overlay = {
-  getState: () => callNative(() => NativeOverlay.getState()),
-  subscribe: listener => subscribeToNative(NativeOverlay.onChanged, listener),
+  ...createNativeObservable(NativeOverlay),
   startService: () => callNative(() => NativeOverlay.startService()),
   stopService: () => callNative(() => NativeOverlay.stopService()),
   configureHandle: options => callNative(() => NativeOverlay.configureHandle(options)),
