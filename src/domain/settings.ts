@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {createIntegerSchema, IdSchema, PackageNameSchema, TimestampSchema} from './fields';
+import {RING_MODES} from './sound';
 import {DEFAULT_THEME_ID} from './theme';
 import {SHORTCUT_KEYS} from './tileKeys';
 
@@ -29,6 +30,8 @@ export const SettingsSchema = v.object({
   hapticsEnabled: v.boolean(),
   /** The last flashlight level. Android resets the level each time the torch goes off. */
   torchLevel: v.nullable(createIntegerSchema(1, 10_000)),
+  /** Set while Do Not Disturb is on because this app chose silent mode. */
+  ringModeBeforeSilent: v.nullable(v.picklist(RING_MODES)),
   /** The app that the user picked for a shortcut that had no handler. */
   shortcutApps: v.record(v.picklist(SHORTCUT_KEYS), PackageNameSchema),
 });
@@ -47,5 +50,6 @@ export const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   hapticsEnabled: true,
   torchLevel: null,
+  ringModeBeforeSilent: null,
   shortcutApps: {},
 };

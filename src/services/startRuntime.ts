@@ -2,9 +2,10 @@ import type {Device} from '../device/Device';
 import {combineUnsubscribes} from './combineUnsubscribes';
 import {startDeviceSync} from './deviceSync';
 import {startPanelServiceSync} from './panelService';
+import {startDndTracking} from './ringerAndDnd';
 import {createRuntime, type Runtime} from './runtime';
 
-const BACKGROUND_SERVICES = [startDeviceSync, startPanelServiceSync];
+const BACKGROUND_SERVICES = [startDeviceSync, startPanelServiceSync, startDndTracking];
 
 /** Loads the stored data and starts everything that runs whichever root is showing. */
 export function startRuntime(device: Device): Runtime & {stop(): void} {

@@ -1,8 +1,9 @@
 import type {RingMode} from '../../domain/sound';
 import type {RadioKey, ToggleKey} from '../../domain/tileKeys';
 import type {DeviceSnapshot} from '../../store/deviceStore';
-import {writeAutoRotate, writeDnd, writeRadio, writeRingMode} from '../deviceWrites';
+import {writeAutoRotate, writeRadio} from '../deviceWrites';
 import type {Notice} from '../notice';
+import {setDnd, setRingMode} from '../ringerAndDnd';
 import type {Runtime} from '../runtime';
 import {toggleFlashlight} from './flashlight';
 import {
@@ -56,7 +57,7 @@ const ringModeBehavior: ToggleBehavior = {
     // Skipping silent keeps the tile useful without the grant; stopping at it would trap vibrate.
     const shouldSkipSilent = nextMode === 'silent' && !hasDndAccess;
     const ringMode = shouldSkipSilent ? 'ring' : nextMode;
-    const result = await writeRingMode(runtime, ringMode);
+    const result = await setRingMode(runtime, ringMode);
     if (result && result.ringMode !== ringMode) {
       return describeIgnoredWrite(runtime, 'ring_mode');
     }
@@ -73,7 +74,7 @@ const dndBehavior: ToggleBehavior = {
   read: ({dnd}) => readOnOff(dnd?.isOn),
   async toggle(runtime) {
     const isOn = !(await runtime.mirrors.dnd.readFresh()).isOn;
-    const result = await writeDnd(runtime, isOn);
+    const result = await setDnd(runtime, isOn);
     if (result?.isOn === true && !isOn) {
       return {
         message: 'Do Not Disturb was turned on elsewhere. Turn it off in Settings.',
