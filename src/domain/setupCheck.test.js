@@ -6,7 +6,13 @@ import {DEFAULT_SETTINGS} from './settings';
 import {createSetupCheck} from './setupCheck';
 
 const NO_GRANTS = Object.fromEntries(PERMISSION_KEYS.map(key => [key, false]));
-const NO_OP_PROFILE = {id: 'p', ringMode: 'leave', brightness: null, dnd: 'leave', rotation: 'leave'};
+const NO_OP_PROFILE = {
+  id: 'p',
+  ringMode: 'leave',
+  brightness: null,
+  dnd: 'leave',
+  rotation: 'leave',
+};
 
 function runCheck({tileKeys = [], apiLevel = 36, grants = NO_GRANTS, ...overrides} = {}) {
   const data = {

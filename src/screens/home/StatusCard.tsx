@@ -1,15 +1,19 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, type ButtonProps} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {useData} from '../../services/hooks';
 import {SPACING} from '../../theme/dimensions';
+import {PanelMiniature} from './PanelMiniature';
 import {StatusHeader} from './StatusHeader';
 import type {HomeStatus, PanelService} from './usePanelService';
+
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 export function StatusCard({service}: {service: PanelService}) {
   const {status, turnOn, turnOff, openPanel} = service;
   const side = useData(({handle}) => handle.side);
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   const ready = {
     message: `Swipe in from the ${side} edge to open your panel.`,
     action: {title: 'Open panel', onPress: openPanel},
@@ -30,7 +34,8 @@ export function StatusCard({service}: {service: PanelService}) {
   const {message, action} = contentByStatus[status];
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isStacked && styles.sideBySide]}>
+      <PanelMiniature style={isStacked ? styles.wideMiniature : styles.miniature} />
       <View style={styles.details}>
         <StatusHeader status={status} onTurnOn={turnOn} onTurnOff={turnOff} />
         <Text tone="secondary" style={styles.message}>
@@ -43,7 +48,10 @@ export function StatusCard({service}: {service: PanelService}) {
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: 14, padding: 10},
-  details: {flex: 1, paddingRight: SPACING.xs},
+  card: {columnGap: SPACING.sm, padding: 10},
+  sideBySide: {flexDirection: 'row'},
+  miniature: {width: '38%', maxWidth: 150, minHeight: 184},
+  wideMiniature: {height: 184},
+  details: {flexGrow: 1, flexShrink: 1, paddingLeft: 6, paddingRight: SPACING.xs},
   message: {flexGrow: 1, marginBottom: SPACING.sm},
 });
