@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@material',
+  '@notifee',
   '@scure',
   'lucide-react-native',
   'standard-navigation',
