@@ -16,4 +16,16 @@ export const scenes = [
   {name: 'other-app', scenario: 'ready', run: page => launchApp(page, 'Messages')},
   {name: 'game', scenario: 'ready', run: page => launchApp(page, 'Block Drop')},
   {name: 'shade', scenario: 'ready', run: openShade},
+  {
+    name: 'system-page',
+    scenario: 'panel',
+    run: page => page.getByRole('button', {name: /^Wi-Fi,/}).click(),
+  },
+  {
+    name: 'gallery',
+    run: page =>
+      page.evaluate(() => {
+        window.sidelight.phone.device.themeImages.pickImage();
+      }),
+  },
 ];

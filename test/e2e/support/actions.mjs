@@ -62,6 +62,14 @@ export function getPanelWindow(page) {
   return page.getByRole('region', {name: 'Panel window'});
 }
 
+export function getPanel(page) {
+  return page.getByRole('dialog', {name: 'Control panel'});
+}
+
+export function getSystemPage(page) {
+  return page.getByRole('region', {name: 'System page'});
+}
+
 export function getAppWindow(page) {
   return page.getByRole('region', {name: 'App window'});
 }

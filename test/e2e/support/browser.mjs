@@ -30,17 +30,17 @@ export function launchBrowser() {
 
 /**
  * Opens the simulated phone with empty storage and a frozen clock. `options` takes `scenario`,
- * `device`, `clock: 'running'` and Playwright's context options (`viewport`, `colorScheme`).
+ * `device`, `clock` and `frame` (see dev/previewOptions.ts) and Playwright's context options.
  */
 export async function openPhonePage(browser, previewUrl, options = {}) {
-  const {scenario, device, clock = 'frozen', ...contextOptions} = options;
+  const {scenario, device, clock = 'frozen', frame = 'none', ...contextOptions} = options;
   const page = await browser.newPage({viewport: VIEWPORTS.phone, ...contextOptions});
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
 
   const url = new URL(previewUrl);
   url.search = new URLSearchParams({
-    frame: 'none',
+    frame,
     clock,
     ...(scenario && {scenario}),
     ...(device && {device}),
