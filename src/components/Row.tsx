@@ -50,5 +50,10 @@ export function Row({label, onPress, hasChevron = false, trailing, ...contentPro
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   main: {flex: 1},
-  trailing: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md},
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -SPACING.sm,
+    paddingRight: SPACING.md,
+  },
 });

@@ -17,15 +17,15 @@ export interface PermissionDefinition {
   consentTitle?: string;
 }
 
-const TURN_ON_INSTRUCTION = 'On the next screen, turn it on for Sidelight, then come back.';
+const TURN_ON_INSTRUCTION = 'Next, turn it on for Sidelight and come back.';
 
 export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
   overlay: {
     name: 'Display over other apps',
     purpose: 'Handle and panel',
     icon: 'layers',
-    title: 'Allow the panel over other apps',
-    summary: 'Android calls this display over other apps.',
+    title: 'Allow the control panel',
+    summary: 'Android calls this “Display over other apps”.',
     does: 'Shows the handle and the panel on top of any app',
     never: ['Never sees what is on your screen', 'Never shows ads over other apps'],
     instruction: TURN_ON_INSTRUCTION,
@@ -38,15 +38,14 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
     summary: 'Battery optimization can stop Sidelight in the background.',
     does: 'Keeps the handle in place and schedules on time',
     never: ['Never keeps your phone awake', 'Never uses your data or location'],
-    instruction:
-      "On the next screen, find Sidelight under All apps and pick Don't optimize or Unrestricted.",
+    instruction: "Next, find Sidelight under All apps and pick Don't optimize or Unrestricted.",
   },
   writeSettings: {
     name: 'Modify system settings',
     purpose: 'Brightness and rotation',
     icon: 'sun',
     title: 'Allow brightness and rotation',
-    summary: 'Android calls this modify system settings.',
+    summary: 'Android calls this “Modify system settings”.',
     does: 'Changes brightness and auto-rotate from tiles and profiles',
     never: ['Never changes any other setting', 'Never acts without your tap or schedule'],
     instruction: TURN_ON_INSTRUCTION,
@@ -56,7 +55,7 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
     purpose: 'Silent mode and profiles',
     icon: 'moon',
     title: 'Allow Do Not Disturb',
-    summary: 'Newer phones call this modes access.',
+    summary: 'Newer phones call this “Modes access”.',
     does: 'Switches Do Not Disturb and silent mode',
     never: ['Never reads your notifications', 'Never changes who can reach you'],
     instruction: TURN_ON_INSTRUCTION,
@@ -75,7 +74,7 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
     purpose: 'Music controls',
     icon: 'music',
     title: 'Allow music controls',
-    summary: 'Android calls this notification access, and shows every app the same warning.',
+    summary: 'Android calls this “Notification access” and shows every app the same warning.',
     does: 'Shows and controls what is playing',
     never: ['Never reads your notifications', 'Never stores or sends anything'],
     instruction: TURN_ON_INSTRUCTION,
@@ -89,7 +88,7 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
       "Sidelight uses Android's AccessibilityService API for four optional actions. It collects and shares no data through it.",
     does: 'Detects the corner swipe, takes screenshots, locks the screen and opens the power menu',
     never: ['Never reads your screen', 'Never sees what you type'],
-    instruction: 'On the next screen, open Sidelight under downloaded apps and turn it on.',
+    instruction: 'Next, open Sidelight under downloaded apps and turn it on.',
     consentTitle: 'Agree',
   },
   exactAlarms: {
@@ -97,7 +96,7 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
     purpose: 'Schedules that start on time',
     icon: 'alarm-clock',
     title: 'Switch profiles on time',
-    summary: 'Android calls this alarms and reminders. Without it, a switch can be an hour late.',
+    summary: 'Android calls this “Alarms and reminders”. Without it, a switch can be an hour late.',
     does: 'Applies each profile at the minute you chose',
     never: ['Never rings or wakes the screen', 'Never reads or changes your alarms'],
     instruction: TURN_ON_INSTRUCTION,
@@ -107,7 +106,7 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
     purpose: 'Hide the handle in games',
     icon: 'gamepad',
     title: 'Allow hiding in games',
-    summary: 'Android calls this usage access.',
+    summary: 'Android calls this “Usage access”.',
     does: 'Checks which app is open, to hide the handle in the ones you pick',
     never: ['Never sees what you do in an app', 'Never keeps or sends a history'],
     instruction: TURN_ON_INSTRUCTION,
@@ -135,7 +134,7 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
     purpose: 'Bluetooth tile',
     icon: 'bluetooth',
     title: 'Allow switching Bluetooth',
-    summary: 'Android calls this nearby devices.',
+    summary: 'Android calls this “Nearby devices”.',
     does: 'Turns Bluetooth on and off from its tile',
     never: ['Never scans for devices', 'Never works out your location'],
   },

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
+import {useModalRegistry} from '../components/modal/ModalContext';
 import {useDevice} from '../device/DeviceContext';
 import type {LaunchTarget} from '../domain/launchTarget';
 import {PERMISSION_KEYS} from '../domain/permission';
@@ -11,17 +12,20 @@ import {ignoreFailure} from '../services/ignoreFailure';
 export function useLaunchTargets(): void {
   const {appWindow} = useDevice();
   const navigation = useNavigation();
+  const modals = useModalRegistry();
   const panelFlow = usePanelFlow();
   const requestPermission = useRequestPermission();
 
   const showTarget = useEffectEvent((target: LaunchTarget) => {
+    panelFlow.cancel();
+    modals.dismissAll();
+
     const permissionKey = PERMISSION_KEYS.find(key => target === `permission:${key}`);
     if (permissionKey) {
       const endFlow = panelFlow.begin();
       requestPermission(permissionKey).then(endFlow);
       return;
     }
-    panelFlow.cancel();
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
   });
 

@@ -12,6 +12,8 @@ export interface ModalRegistry {
   /** Adds the entry on top, or updates it in its position. */
   show(entry: ModalEntry): void;
   hide(id: string): void;
+  /** Asks the owner of every open entry to close it, as Back would. */
+  dismissAll(): void;
 }
 
 export const ModalContext = createContext<ModalRegistry | null>(null);
@@ -19,7 +21,7 @@ export const ModalContext = createContext<ModalRegistry | null>(null);
 export function useModalRegistry(): ModalRegistry {
   const registry = useContext(ModalContext);
   if (!registry) {
-    throw new Error('A Sheet or ConfirmDialog was rendered outside a ModalHost');
+    throw new Error('useModalRegistry was called outside a ModalHost');
   }
   return registry;
 }

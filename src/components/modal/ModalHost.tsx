@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ModalContext, type ModalEntry, type ModalRegistry} from './ModalContext';
 import {ModalLayer} from './ModalLayer';
@@ -19,16 +19,22 @@ function upsertEntry(entries: HostedEntry[], entry: HostedEntry): HostedEntry[] 
 export function ModalHost({children}: {children: ReactNode}) {
   const [entries, setEntries] = useState<HostedEntry[]>([]);
 
-  const registry = useMemo<ModalRegistry>(
-    () => ({
-      show: entry => setEntries(current => upsertEntry(current, {...entry, isOpen: true})),
-      hide: id =>
+  const [registry] = useState<ModalRegistry>(() => {
+    const openEntries = new Map<string, ModalEntry>();
+    return {
+      show(entry) {
+        openEntries.set(entry.id, entry);
+        setEntries(current => upsertEntry(current, {...entry, isOpen: true}));
+      },
+      hide(id) {
+        openEntries.delete(id);
         setEntries(current =>
           current.map(entry => (entry.id === id ? {...entry, isOpen: false} : entry)),
-        ),
-    }),
-    [],
-  );
+        );
+      },
+      dismissAll: () => openEntries.forEach(entry => entry.onDismiss()),
+    };
+  });
   const removeEntry = useCallback(
     (id: string) => setEntries(current => current.filter(entry => entry.id !== id)),
     [],

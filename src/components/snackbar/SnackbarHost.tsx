@@ -1,7 +1,7 @@
 import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACING} from '../../theme/dimensions';
+import {GUTTER, SPACING} from '../../theme/dimensions';
 import {Snackbar} from './Snackbar';
 import {SnackbarContext, type SnackbarController, type SnackbarMessage} from './SnackbarContext';
 
@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
   region: {
     position: 'absolute',
     alignItems: 'center',
-    padding: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACING.md,
     pointerEvents: 'box-none',
   },
 });

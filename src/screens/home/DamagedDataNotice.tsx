@@ -14,7 +14,7 @@ export function DamagedDataNotice() {
   return (
     <Notice
       title="Some saved data was set aside"
-      message={`Sidelight couldn't read ${describeRecords(quarantinedKeys)}. Everything else is as you left it.`}
+      message={`Sidelight couldn't read ${describeRecords(quarantinedKeys)}. Everything else is intact.`}
     >
       <Button title="Got it" isCompact onPress={() => setIsDismissed(true)} />
     </Notice>

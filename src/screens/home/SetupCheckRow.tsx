@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {Row} from '../../components/Row';
 import {formatFixCount, type SetupCheck} from '../../domain/setupCheck';
+import {useData} from '../../services/hooks';
 import {useColors} from '../../theme/ColorsContext';
 import {useSetupCheck} from '../setupCheck/useSetupCheck';
 
@@ -15,7 +16,10 @@ function summarizeCheck(check: SetupCheck | null): string {
 export function SetupCheckRow() {
   const colors = useColors();
   const navigation = useNavigation();
-  const check = useSetupCheck();
+  const hasCompletedSetup = useData(({settings}) => settings.hasCompletedSetup);
+  const fullCheck = useSetupCheck();
+  // A fresh install has no grants, and that is no fault to report.
+  const check = hasCompletedSetup ? fullCheck : null;
   const hasProblem = Boolean(check?.missingKeys.length);
 
   return (

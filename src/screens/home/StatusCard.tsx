@@ -35,7 +35,9 @@ export function StatusCard({service}: {service: PanelService}) {
 
   return (
     <Card style={[styles.card, !isStacked && styles.sideBySide]}>
-      <PanelMiniature style={isStacked ? styles.wideMiniature : styles.miniature} />
+      {status !== 'needsPermission' && (
+        <PanelMiniature style={isStacked ? styles.wideMiniature : styles.miniature} />
+      )}
       <View style={styles.details}>
         <StatusHeader status={status} onTurnOn={turnOn} onTurnOff={turnOff} />
         <Text tone="secondary" style={styles.message}>

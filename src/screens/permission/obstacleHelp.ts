@@ -57,7 +57,7 @@ export function getObstacleHelp(
         icon: 'shield',
         title: 'Blocked by Advanced Protection',
         summary:
-          'While it is on, Android does not allow the corner swipe, screenshot, lock screen or power menu here. Everything else in Sidelight works.',
+          'While it is on, Android does not allow the corner swipe, screenshot, lock screen or power menu here. Everything else works.',
         instructions: [],
         actionTitle: null,
       };

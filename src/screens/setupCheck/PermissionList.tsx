@@ -5,7 +5,7 @@ import {Headline} from '../shared/Headline';
 import {PermissionRow} from './PermissionRow';
 
 const CONSEQUENCES: Partial<Record<PermissionKey, string>> = {
-  overlay: "The panel can't open until it may appear over other apps.",
+  overlay: "The panel can't appear over other apps yet.",
   batteryExemption: 'Your phone may stop the panel in the background.',
 };
 
