@@ -1,0 +1,77 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {ChoiceRow} from '../../components/ChoiceRow';
+import {EmptyState} from '../../components/EmptyState';
+import type {InstalledApp} from '../../device/Apps';
+import {filterBySearch} from '../../domain/search';
+import {SPACING} from '../../theme/dimensions';
+import {AppIcon} from './AppIcon';
+import type {ListedApp} from './useInstalledApps';
+
+export interface AppSelectionProps {
+  selectedPackageNames: readonly string[];
+  /** Called for a selected app too, so that a multiple selection can drop it. */
+  onPressApp(app: InstalledApp): void;
+  isMultiSelect?: boolean;
+  /** Lists games before the other apps, and marks them. */
+  isGamesFirst?: boolean;
+}
+
+interface AppListProps extends AppSelectionProps {
+  apps: readonly ListedApp[];
+  query: string;
+}
+
+function moveGamesFirst(apps: ListedApp[]): ListedApp[] {
+  return [...apps.filter(app => app.isGame), ...apps.filter(app => !app.isGame)];
+}
+
+export function AppList({
+  apps,
+  query,
+  selectedPackageNames,
+  onPressApp,
+  isMultiSelect = false,
+  isGamesFirst = false,
+}: AppListProps) {
+  const matchingApps = useMemo(() => {
+    const matches = filterBySearch(apps, query);
+    return isGamesFirst ? moveGamesFirst(matches) : matches;
+  }, [apps, query, isGamesFirst]);
+
+  if (matchingApps.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+        {apps.length === 0 ? (
+          <EmptyState icon="grid" title="No apps yet" message="Apps you install appear here." />
+        ) : (
+          <EmptyState icon="search" title="No apps found" message="Try a different name." />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={matchingApps}
+      keyExtractor={app => app.packageName}
+      renderItem={({item: app}) => (
+        <ChoiceRow
+          title={app.label}
+          subtitle={isGamesFirst && app.isGame ? 'Game' : undefined}
+          leading={<AppIcon uri={app.iconUri} />}
+          isSelected={selectedPackageNames.includes(app.packageName)}
+          isMultiSelect={isMultiSelect}
+          onPress={() => onPressApp(app)}
+        />
+      )}
+      // By default the list keeps its first visible row in view, which hides new search results.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({empty: {flexGrow: 1}, content: {paddingBottom: SPACING.sm}});
