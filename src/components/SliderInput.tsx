@@ -21,6 +21,11 @@ export interface SliderInputProps {
 /** Android insets a SeekBar's range by this much at each end; a drawn track must match it. */
 export const SLIDER_INPUT_INSET = 16;
 
+/** On Android, `true` stops the scroll views around the responder from taking over its touch. */
+function blockNativeResponder() {
+  return true;
+}
+
 /** An invisible slider that fills its parent and takes touch and TalkBack input for a drawn track. */
 export function SliderInput({
   label,
@@ -68,6 +73,7 @@ export function SliderInput({
         onSlidingStart={() => (isDragging.current = true)}
         onValueChange={handleValueChange}
         onSlidingComplete={handleSlidingComplete}
+        onResponderGrant={blockNativeResponder}
         style={styles.slider}
       />
     </View>

@@ -17,7 +17,7 @@ export interface PanelStyle {
 
 const CONTROL_RADII: Record<TileShape, number> = {circle: 99, squircle: 14, rounded: 10, square: 3};
 
-const PanelStyleContext = createContext<PanelStyle | null>(null);
+export const PanelStyleContext = createContext<PanelStyle | null>(null);
 
 export function usePanelStyle(): PanelStyle {
   const style = useContext(PanelStyleContext);

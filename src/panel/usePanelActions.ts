@@ -1,8 +1,8 @@
-import {type ReactNode, useContext, useMemo} from 'react';
+import {type ReactNode, useMemo} from 'react';
 import {useRuntime} from '../services/hooks';
 import type {Notice} from '../services/notice';
 import {isPanelShowing} from '../store/deviceStore';
-import {PanelUiContext} from './panelUiStore';
+import {usePanelUiStore} from './panelUiStore';
 
 const FAILURE_NOTICE: Notice = {message: "That didn't work. Try again."};
 
@@ -14,17 +14,17 @@ export interface PanelActions {
 }
 
 export function usePanelActions(): PanelActions {
-  const uiStore = useContext(PanelUiContext);
+  const uiStore = usePanelUiStore();
   const {deviceStore} = useRuntime();
   return useMemo(
     () => ({
       async report(outcome) {
         const notice = await outcome.catch(() => FAILURE_NOTICE);
         if (notice && isPanelShowing(deviceStore.getState())) {
-          uiStore?.setState({notice});
+          uiStore.setState({notice});
         }
       },
-      showSheet: sheet => uiStore?.setState({sheet}),
+      showSheet: sheet => uiStore.setState({sheet}),
     }),
     [uiStore, deviceStore],
   );

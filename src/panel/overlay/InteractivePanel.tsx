@@ -14,7 +14,8 @@ import {SheetLayer} from './SheetLayer';
 export function InteractivePanel({maxHeight}: {maxHeight: number}) {
   const {deviceStore} = useRuntime();
   const [uiStore] = useState(createPanelUiStore);
-  const {notice, sheet} = useStore(uiStore);
+  const notice = useStore(uiStore, state => state.notice);
+  const sheet = useStore(uiStore, state => state.sheet);
   const dismissNotice = useCallback(() => uiStore.setState({notice: null}), [uiStore]);
 
   useEffect(
