@@ -9,15 +9,20 @@ export interface ThemeSources {
   isPro: boolean;
 }
 
-/** The theme to draw for `themeId`: the default when that theme is missing or locked. */
-export function resolveTheme(
+/** Finds a built-in, saved or dynamic theme, whether or not it is locked. */
+export function findTheme(
   themeId: string,
-  {savedThemes, wallpaperColors, isPro}: ThemeSources,
-): Theme {
+  {savedThemes, wallpaperColors}: Omit<ThemeSources, 'isPro'>,
+): Theme | undefined {
   if (themeId === DYNAMIC_THEME_ID) {
     return createDynamicTheme(wallpaperColors);
   }
-  const theme =
-    BUILT_IN_THEMES.find(({id}) => id === themeId) ?? savedThemes.find(({id}) => id === themeId);
-  return theme && !isThemeLocked(theme, isPro) ? theme : DEFAULT_THEME;
+  const hasId = ({id}: Theme) => id === themeId;
+  return BUILT_IN_THEMES.find(hasId) ?? savedThemes.find(hasId);
+}
+
+/** The theme to draw for `themeId`: the default when that theme is missing or locked. */
+export function resolveTheme(themeId: string, sources: ThemeSources): Theme {
+  const theme = findTheme(themeId, sources);
+  return theme && !isThemeLocked(theme, sources.isPro) ? theme : DEFAULT_THEME;
 }

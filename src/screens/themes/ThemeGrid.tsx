@@ -1,0 +1,70 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Theme} from '../../domain/theme';
+import {useActiveTheme} from '../../services/activeTheme';
+import {useData} from '../../services/hooks';
+import {GUTTER, SPACING} from '../../theme/dimensions';
+import {ThemeCard} from './ThemeCard';
+
+const MIN_COLUMN_COUNT = 2;
+const MIN_COLUMN_WIDTH = 150;
+const COLUMN_GAP = SPACING.md;
+
+/** Each column includes half a gap on both sides. */
+const SIDE_PADDING = GUTTER - COLUMN_GAP / 2;
+
+/** A new theme is inserted at the top, where it must come into view. */
+const SCROLL_ANCHORING = {disabled: true};
+
+const getThemeId = (theme: Theme) => theme.id;
+
+interface ThemeGridProps {
+  themes: readonly Theme[];
+  header?: ReactElement;
+  onOpenTheme(themeId: string): void;
+}
+
+export function ThemeGrid({themes, header, onOpenTheme}: ThemeGridProps) {
+  const {width, fontScale} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const activeThemeId = useActiveTheme().id;
+  const isPro = useData(({settings}) => settings.isPro);
+
+  const gridWidth = width - insets.left - insets.right - 2 * SIDE_PADDING;
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
+  );
+  const cardSize = Math.floor(gridWidth / columnCount - COLUMN_GAP);
+
+  const renderCard = useCallback(
+    ({item}: {item: Theme}) => (
+      <ThemeCard
+        theme={item}
+        size={cardSize}
+        isActive={item.id === activeThemeId}
+        isPro={isPro}
+        onPress={onOpenTheme}
+      />
+    ),
+    [cardSize, activeThemeId, isPro, onOpenTheme],
+  );
+
+  return (
+    <FlashList
+      data={themes}
+      numColumns={columnCount}
+      keyExtractor={getThemeId}
+      renderItem={renderCard}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SIDE_PADDING, paddingTop: SPACING.sm},
+});
