@@ -28,6 +28,7 @@ export const SHORTCUT_KEYS = ['camera', 'calculator', 'alarm', 'timer', 'notes']
 export type ShortcutKey = (typeof SHORTCUT_KEYS)[number];
 
 export const WIDGET_KEYS = ['clock', 'calendar', 'battery'] as const;
+export type WidgetKey = (typeof WIDGET_KEYS)[number];
 
 export const TILE_KEYS = [
   ...TOGGLE_KEYS,

@@ -67,7 +67,7 @@ export function ButtonTile({status, size, onPress, renderIcon, ...overrides}: Bu
           {cardLabel}
         </PanelText>
         {status.statusText !== '' && (
-          <PanelText variant="body" isSecondary isTabular>
+          <PanelText variant="body" isSecondary isTabular numberOfLines={2}>
             {status.statusText}
           </PanelText>
         )}

@@ -2,8 +2,12 @@ import {memo} from 'react';
 import type {TileSize} from '../../domain/layout';
 import {isKeyOf, SLIDER_KEYS, type TileKey, TOGGLE_KEYS} from '../../domain/tileKeys';
 import {FlashlightTile} from './flashlight/FlashlightTile';
+import {MusicTile} from './music/MusicTile';
 import {SliderTile} from './slider/SliderTile';
 import {ToggleTile} from './ToggleTile';
+import {BatteryWidget} from './widget/BatteryWidget';
+import {CalendarWidget} from './widget/CalendarWidget';
+import {ClockWidget} from './widget/ClockWidget';
 
 interface TileProps {
   tileKey: TileKey;
@@ -21,6 +25,16 @@ export const Tile = memo(function AnyTile({tileKey, size}: TileProps) {
   }
   if (isKeyOf(SLIDER_KEYS, tileKey)) {
     return <SliderTile tileKey={tileKey} size={size} />;
+  }
+  switch (tileKey) {
+    case 'music':
+      return <MusicTile size={size} />;
+    case 'clock':
+      return <ClockWidget size={size} />;
+    case 'calendar':
+      return <CalendarWidget size={size} />;
+    case 'battery':
+      return <BatteryWidget size={size} />;
   }
   return null;
 });
