@@ -3,6 +3,7 @@ import {useReducedMotion} from '../components/useReducedMotion';
 import {GuideScreen} from '../screens/guide/GuideScreen';
 import type {StackParamList} from '../screens/routes';
 import {SetupCheckScreen} from '../screens/setupCheck/SetupCheckScreen';
+import {ThemeEditorScreen} from '../screens/themeEditor/ThemeEditorScreen';
 import {TabNavigator} from './TabNavigator';
 import {useLaunchTargets} from './useLaunchTargets';
 
@@ -18,6 +19,7 @@ export function StackNavigator() {
       screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ThemeEditor" getComponent={() => ThemeEditorScreen} />
       <Stack.Screen name="SetupCheck" getComponent={() => SetupCheckScreen} />
       <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
     </Stack.Navigator>

@@ -7,6 +7,7 @@ import {Icon} from '../components/Icon';
 import type {IconName} from '../domain/icon';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import type {TabParamList} from '../screens/routes';
+import {ThemesScreen} from '../screens/themes/ThemesScreen';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -21,6 +22,11 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Home" getComponent={() => HomeScreen} options={createTabOptions('home')} />
+      <Tab.Screen
+        name="Themes"
+        getComponent={() => ThemesScreen}
+        options={createTabOptions('palette')}
+      />
     </Tab.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import {DamagedDataNotice} from './DamagedDataNotice';
 import {FirstLaunchCard} from './FirstLaunchCard';
 import {SetupCheckRow} from './SetupCheckRow';
 import {StatusCard} from './StatusCard';
+import {ThemeRow} from './ThemeRow';
 import {usePanelService} from './usePanelService';
 
 export function HomeScreen() {
@@ -18,6 +19,9 @@ export function HomeScreen() {
       <DamagedDataNotice />
       {isFirstLaunch ? <FirstLaunchCard service={service} /> : <StatusCard service={service} />}
       {service.status === 'stopped' && <GuideLink />}
+      <RowGroup title="Make it yours">
+        <ThemeRow />
+      </RowGroup>
       <RowGroup>
         <SetupCheckRow />
       </RowGroup>
