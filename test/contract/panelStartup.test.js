@@ -5,8 +5,9 @@ import {dirname, join} from 'node:path';
 import metroConfig from '../../metro.config';
 import {findCaptures, ROOT_DIRECTORY} from './readProject';
 
+// Worklets is not listed: MMKV's Nitro runtime loads it at every start, whatever the app imports.
 const APP_ONLY_LIBRARY =
-  /^@react-navigation|^@shopify|blur$|^react-native-(draggable|gesture|nitro-image|reanimated|screens|vision|worklets)/;
+  /^@react-navigation|^@shopify|blur$|^react-native-(draggable|gesture|nitro-image|reanimated|screens|vision)/;
 const IMPORT_SOURCE = /^(?:import|export) (?!type )[^;]*?'([^']+)';$/gm;
 
 function readSource(path) {
