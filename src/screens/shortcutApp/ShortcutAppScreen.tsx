@@ -1,0 +1,68 @@
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
+import {useSnackbar} from '../../components/useSnackbar';
+import {TILE_CATALOG} from '../../domain/tileCatalog';
+import {useData, useRuntime} from '../../services/hooks';
+import {setShortcutApp, startShortcut} from '../../services/tiles/shortcuts';
+import {useInstalledApp} from '../../services/useInstalledApp';
+import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
+import {AppPicker} from '../appPicker/AppPicker';
+import type {ScreenProps} from '../routes';
+import {StackScreen} from '../shared/StackScreen';
+import {usePanelFlowScreen} from '../shared/usePanelFlowScreen';
+import {useSaveAction} from '../shared/useSaveAction';
+
+/** Lets the user choose the app that a shortcut tile opens, and then opens it. */
+export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'>) {
+  const {shortcutKey, launchId} = route.params;
+  const runtime = useRuntime();
+  const save = useSaveAction();
+  const showSnackbar = useSnackbar();
+  const chosenName = useData(({settings}) => settings.shortcutApps[shortcutKey]);
+  const isChosenAppMissing = useInstalledApp(chosenName) === null;
+  const {label} = TILE_CATALOG[shortcutKey];
+  usePanelFlowScreen(launchId);
+
+  async function chooseApp(packageName: string | null) {
+    if (!save(() => setShortcutApp(runtime, shortcutKey, packageName))) {
+      return;
+    }
+    if (await startShortcut(runtime, shortcutKey).catch(() => false)) {
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } else if (packageName === null) {
+      showSnackbar({text: `This phone has no default app for ${label}. Choose one.`});
+    } else {
+      showSnackbar({text: "Couldn't open that app. Try again, or choose another."});
+    }
+  }
+
+  return (
+    <StackScreen
+      title={`App for ${label}`}
+      isScrollable={false}
+      footer={
+        chosenName !== undefined && (
+          <Button title="Use the phone's default" onPress={() => chooseApp(null)} />
+        )
+      }
+    >
+      <Text tone="secondary" maxFontSizeMultiplier={1.4} style={styles.explanation}>
+        {isChosenAppMissing
+          ? `The app you chose is no longer installed. Choose another for the ${label} tile.`
+          : `Choose what the ${label} tile opens. Touch and hold the tile to change it later.`}
+      </Text>
+      <AppPicker
+        key={launchId}
+        selectedPackageNames={chosenName === undefined ? [] : [chosenName]}
+        onPressApp={app => chooseApp(app.packageName)}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: {...CONTENT_COLUMN, paddingHorizontal: GUTTER, paddingBottom: SPACING.md},
+});
