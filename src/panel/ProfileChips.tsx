@@ -1,0 +1,45 @@
+import {useMemo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {listProfiles} from '../domain/profile';
+import {useData} from '../services/hooks';
+import {usePanelStyle} from './PanelStyleContext';
+import {useIsPreview} from './panelUiStore';
+import {ProfileChip} from './ProfileChip';
+
+/** A preview cannot scroll, so it draws no more chips than could show. */
+const MAX_PREVIEW_CHIP_COUNT = 6;
+
+/** The four built-in profiles fill the panel's width. With more profiles the row scrolls. */
+export function ProfileChips() {
+  const {metrics} = usePanelStyle();
+  const isPreview = useIsPreview();
+  const storedProfiles = useData(({profiles}) => profiles);
+  const profiles = useMemo(() => listProfiles(storedProfiles), [storedProfiles]);
+  const shownProfiles = isPreview ? profiles.slice(0, MAX_PREVIEW_CHIP_COUNT) : profiles;
+
+  return (
+    <ScrollView
+      horizontal
+      scrollEnabled={!isPreview}
+      showsHorizontalScrollIndicator={false}
+      overScrollMode="never"
+      style={styles.scrollView}
+    >
+      <View
+        role="group"
+        aria-label="Profiles"
+        style={[styles.row, {minWidth: metrics.width, paddingHorizontal: metrics.padding}]}
+      >
+        {shownProfiles.map(profile => (
+          <ProfileChip key={profile.id} profile={profile} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips' touch targets are taller than their pills; the margin keeps the visible padding even.
+  scrollView: {flexGrow: 0, marginBottom: -6},
+  row: {flexDirection: 'row', gap: 6},
+});
