@@ -34,6 +34,8 @@ export const SettingsSchema = v.object({
   ringModeBeforeSilent: v.nullable(v.picklist(RING_MODES)),
   /** The app that the user picked for a shortcut that had no handler. */
   shortcutApps: v.record(v.picklist(SHORTCUT_KEYS), PackageNameSchema),
+  /** The recorder asks for the notification permission only once. */
+  hasOfferedRecorderNotifications: v.boolean(),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -52,4 +54,5 @@ export const DEFAULT_SETTINGS: Settings = {
   torchLevel: null,
   ringModeBeforeSilent: null,
   shortcutApps: {},
+  hasOfferedRecorderNotifications: false,
 };

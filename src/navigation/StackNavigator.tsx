@@ -2,7 +2,9 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from '../components/useReducedMotion';
 import {GuideScreen} from '../screens/guide/GuideScreen';
 import type {StackParamList} from '../screens/routes';
+import {ScannerScreen} from '../screens/scanner/ScannerScreen';
 import {SetupCheckScreen} from '../screens/setupCheck/SetupCheckScreen';
+import {ShortcutAppScreen} from '../screens/shortcutApp/ShortcutAppScreen';
 import {ThemeEditorScreen} from '../screens/themeEditor/ThemeEditorScreen';
 import {TabNavigator} from './TabNavigator';
 import {useLaunchTargets} from './useLaunchTargets';
@@ -20,6 +22,8 @@ export function StackNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ThemeEditor" getComponent={() => ThemeEditorScreen} />
+      <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+      <Stack.Screen name="ShortcutApp" getComponent={() => ShortcutAppScreen} />
       <Stack.Screen name="SetupCheck" getComponent={() => SetupCheckScreen} />
       <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
     </Stack.Navigator>

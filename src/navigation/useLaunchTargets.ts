@@ -1,16 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useModalRegistry} from '../components/modal/ModalContext';
-import {useDevice} from '../device/DeviceContext';
+import {createId} from '../domain/fields';
 import type {LaunchTarget} from '../domain/launchTarget';
 import {PERMISSION_KEYS} from '../domain/permission';
+import {SHORTCUT_KEYS} from '../domain/tileKeys';
 import {useRequestPermission} from '../screens/permission/useRequestPermission';
 import {usePanelFlow} from '../screens/shared/PanelFlowContext';
+import {useRuntime} from '../services/hooks';
 import {ignoreFailure} from '../services/ignoreFailure';
+import {returnToRecorder} from '../services/recorder/recorderPermissions';
 
 /** Shows what the panel, a widget or a notification opened the app for. */
 export function useLaunchTargets(): void {
-  const {appWindow} = useDevice();
+  const runtime = useRuntime();
+  const {appWindow} = runtime.device;
   const navigation = useNavigation();
   const modals = useModalRegistry();
   const panelFlow = usePanelFlow();
@@ -22,8 +26,17 @@ export function useLaunchTargets(): void {
 
     const permissionKey = PERMISSION_KEYS.find(key => target === `permission:${key}`);
     if (permissionKey) {
-      const endFlow = panelFlow.begin();
+      const endFlow = panelFlow.begin(() => returnToRecorder(runtime, permissionKey));
       requestPermission(permissionKey).then(endFlow);
+      return;
+    }
+    const shortcutKey = SHORTCUT_KEYS.find(key => target === `shortcut:${key}`);
+    if (shortcutKey) {
+      navigation.navigate('ShortcutApp', {launchId: createId(), shortcutKey}, {pop: true});
+      return;
+    }
+    if (target === 'scanner') {
+      navigation.navigate('Scanner', {launchId: createId()}, {pop: true});
       return;
     }
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});

@@ -3,11 +3,13 @@ import type {Device} from '../device/Device';
 import {createUserDataStorage, type LoadResult} from '../storage/userDataStorage';
 import {createDataStore, type DataStore} from '../store/dataStore';
 import {createDeviceStores, type DeviceStores} from '../store/deviceStore';
+import {createRecorderStore, type RecorderStore} from './recorder/recorderStore';
 
 /** What the app, the panel and the headless task share. A process has one. */
 export interface Runtime extends DeviceStores, Omit<LoadResult, 'data'> {
   device: Device;
   dataStore: DataStore;
+  recorderStore: RecorderStore;
 }
 
 export function createRuntime(rawDevice: Device): Runtime {
@@ -24,5 +26,11 @@ export function createRuntime(rawDevice: Device): Runtime {
   const storage = createUserDataStorage(device.keyValueStore);
   const {data, ...quarantine} = storage.load();
   const dataStore = createDataStore(storage, data);
-  return {device, dataStore, ...createDeviceStores(device), ...quarantine};
+  return {
+    device,
+    dataStore,
+    recorderStore: createRecorderStore(),
+    ...createDeviceStores(device),
+    ...quarantine,
+  };
 }

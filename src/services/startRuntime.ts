@@ -2,10 +2,16 @@ import type {Device} from '../device/Device';
 import {combineUnsubscribes} from './combineUnsubscribes';
 import {startDeviceSync} from './deviceSync';
 import {startPanelServiceSync} from './panelService';
+import {startRecorderSync} from './recorder/recorderSync';
 import {startDndTracking} from './ringerAndDnd';
 import {createRuntime, type Runtime} from './runtime';
 
-const BACKGROUND_SERVICES = [startDeviceSync, startPanelServiceSync, startDndTracking];
+const BACKGROUND_SERVICES = [
+  startDeviceSync,
+  startPanelServiceSync,
+  startDndTracking,
+  startRecorderSync,
+];
 
 /** Loads the stored data and starts everything that runs whichever root is showing. */
 export function startRuntime(device: Device): Runtime & {stop(): void} {

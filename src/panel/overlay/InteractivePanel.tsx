@@ -6,6 +6,8 @@ import {isPanelShowing} from '../../store/deviceStore';
 import {subscribeToSelection} from '../../store/subscribeToSelection';
 import {Panel} from '../Panel';
 import {createPanelUiStore, EMPTY_PANEL_UI, PanelUiContext} from '../panelUiStore';
+import {CountdownSwitch} from '../tiles/recorder/CountdownSwitch';
+import {RecorderRequests} from '../tiles/recorder/RecorderRequests';
 import {NoticeBanner} from './NoticeBanner';
 import {PagedTiles} from './PagedTiles';
 import {SheetLayer} from './SheetLayer';
@@ -39,11 +41,16 @@ export function InteractivePanel({maxHeight}: {maxHeight: number}) {
 
   return (
     <PanelUiContext value={uiStore}>
-      <View style={styles.layers}>
-        <View aria-hidden={sheet !== null}>{panel}</View>
-        {sheet !== null && <SheetLayer maxHeight={maxHeight}>{sheet}</SheetLayer>}
+      <View>
+        <CountdownSwitch>
+          <View style={styles.layers}>
+            <View aria-hidden={sheet !== null}>{panel}</View>
+            {sheet !== null && <SheetLayer maxHeight={maxHeight}>{sheet}</SheetLayer>}
+          </View>
+        </CountdownSwitch>
         {notice && <NoticeBanner notice={notice} onDismiss={dismissNotice} />}
       </View>
+      <RecorderRequests />
     </PanelUiContext>
   );
 }

@@ -6,6 +6,7 @@ import {useData, useDeviceState, useRuntime} from '../../services/hooks';
 import {ignoreFailure} from '../../services/ignoreFailure';
 import {createEnterAnimation, createExitAnimation, createMotionStyle} from '../panelMotion';
 import {usePanelStyle} from '../PanelStyleContext';
+import {useIsCountingDown} from '../tiles/recorder/useIsCountingDown';
 import {useReportBounds} from './useReportBounds';
 
 const JUSTIFICATIONS = {top: 'flex-start', center: 'center', bottom: 'flex-end'} as const;
@@ -31,6 +32,7 @@ export function PanelWindow({margins, children}: PanelWindowProps) {
     chosenAnimation: settings.openAnimation,
     side: handle.side,
   }));
+  const isCountingDown = useIsCountingDown();
   const animation = isMotionReduced ? 'fade' : chosenAnimation;
   const [progress] = useState(() => new Animated.Value(0));
   const motionStyle = useMemo(
@@ -58,7 +60,7 @@ export function PanelWindow({margins, children}: PanelWindowProps) {
       style={[
         styles.window,
         {
-          justifyContent: JUSTIFICATIONS[position],
+          justifyContent: JUSTIFICATIONS[isCountingDown ? 'center' : position],
           paddingTop: margins.top,
           paddingRight: margins.right,
           paddingBottom: margins.bottom,

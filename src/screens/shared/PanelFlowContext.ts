@@ -6,9 +6,9 @@ export interface PanelFlow {
   isActive: boolean;
   /**
    * Stable. The returned function ends the flow and reveals the app that the user was in, unless a
-   * later flow has replaced it.
+   * later flow has replaced it. `onReturn` is called once that app has been revealed.
    */
-  begin(): () => void;
+  begin(onReturn?: () => Promise<void>): () => void;
   /** Stable. Ends the flow and stays in the app. */
   cancel(): void;
 }

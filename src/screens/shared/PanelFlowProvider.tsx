@@ -1,7 +1,7 @@
 import {useCallback, useMemo, useRef, useState, type ReactNode} from 'react';
 import {useDevice} from '../../device/DeviceContext';
 import {ignoreFailure} from '../../services/ignoreFailure';
-import {PanelFlowContext} from './PanelFlowContext';
+import {type PanelFlow, PanelFlowContext} from './PanelFlowContext';
 
 export function PanelFlowProvider({children}: {children: ReactNode}) {
   const {appWindow} = useDevice();
@@ -13,15 +13,18 @@ export function PanelFlowProvider({children}: {children: ReactNode}) {
     setIsActive(false);
   }, []);
 
-  const begin = useCallback(() => {
-    const flowId = ++latestFlowId.current;
-    setIsActive(true);
-    return () => {
-      if (flowId === latestFlowId.current) {
-        ignoreFailure(appWindow.moveToBack().finally(cancel));
-      }
-    };
-  }, [appWindow, cancel]);
+  const begin = useCallback<PanelFlow['begin']>(
+    onReturn => {
+      const flowId = ++latestFlowId.current;
+      setIsActive(true);
+      return () => {
+        if (flowId === latestFlowId.current) {
+          ignoreFailure(appWindow.moveToBack().finally(cancel).then(onReturn));
+        }
+      };
+    },
+    [appWindow, cancel],
+  );
 
   const panelFlow = useMemo(() => ({isActive, begin, cancel}), [isActive, begin, cancel]);
   return <PanelFlowContext value={panelFlow}>{children}</PanelFlowContext>;
