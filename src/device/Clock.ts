@@ -6,6 +6,8 @@ export interface ClockState {
   epochMs: number;
   /** The zone's offset from UTC at `epochMs`, positive east of Greenwich. */
   utcOffsetMinutes: number;
+  /** The zone id, such as `Europe/Berlin`. It tells travel from a daylight-saving change. */
+  timeZone: string;
   is24Hour: boolean;
   /** The locale's first ISO weekday: 1 is Monday. */
   firstWeekday: number;

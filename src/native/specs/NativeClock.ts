@@ -4,6 +4,7 @@ type ClockState = {
   localDateTime: string;
   epochMs: number;
   utcOffsetMinutes: number;
+  timeZone: string;
   is24Hour: boolean;
   firstWeekday: number;
 };

@@ -34,6 +34,7 @@ export function createFakeClock(system: System, isUiVisible: () => boolean) {
     localDateTime: toLocalDateTime(getEpochMs(), settings.timeZone),
     epochMs: getEpochMs(),
     utcOffsetMinutes: getUtcOffsetMinutes(getEpochMs(), settings.timeZone),
+    timeZone: settings.timeZone,
     is24Hour: settings.is24Hour,
     firstWeekday: settings.firstWeekday,
   });
