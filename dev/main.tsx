@@ -8,6 +8,12 @@ import {Workbench} from './workbench/Workbench';
 
 const PHONE_SIZE_QUERY = '(max-width: 700px), (max-height: 500px)';
 
+function handleKeyDown({key}: KeyboardEvent) {
+  if (key === 'Escape') {
+    window.sidelight?.pressBack();
+  }
+}
+
 async function startPreview() {
   const options = parsePreviewOptions(location.search);
   const root = createRoot(document.body.appendChild(document.createElement('div')));
@@ -24,4 +30,9 @@ async function startPreview() {
   window.frameElement?.dispatchEvent(new Event('simulatorstart'));
 }
 
-startPreview();
+// The capture phase, because react-native-web's TextInput stops the event's propagation.
+window.addEventListener('keydown', handleKeyDown, true);
+startPreview().catch(error => {
+  document.body.textContent = `The preview could not start. ${error}`;
+  throw error;
+});

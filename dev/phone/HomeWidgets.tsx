@@ -24,6 +24,7 @@ export function HomeWidgets({phone: {homeWidgets}}: PhoneProps) {
             >
               <Glyph name={icon} />
               {label}
+              <small>{statusText}</small>
             </button>
           ))}
         </div>

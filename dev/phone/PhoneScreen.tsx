@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useStore} from 'zustand';
 import type {Simulator} from '../simulator/startSimulator';
 import {usePhoneChanges} from '../simulator/usePhoneChanges';
 import {AppWindow} from './AppWindow';
@@ -14,37 +14,18 @@ import {SystemPage} from './SystemPage';
 
 /** The simulated phone's windows, from back to front. It fills the browser window. */
 export function PhoneScreen({simulator}: {simulator: Simulator}) {
-  const {phone, runtime, processId} = simulator;
+  const {phone, runtime, processId, shadeStore} = simulator;
   usePhoneChanges(phone);
-  const [isShadeOpen, setShadeOpen] = useState(false);
+  const isShadeOpen = useStore(shadeStore, shade => shade.isOpen);
   const surface = phone.screen.getForeground();
   const prompt = phone.prompts.getCurrent();
   const isPanelAttached = phone.overlay.getState().panelPhase !== 'closed';
   const isSurfaceCovered = isPanelAttached || isShadeOpen || prompt !== null;
 
-  const handleKeyDown = useEffectEvent(({key}: KeyboardEvent) => {
-    if (key === 'Escape' && isShadeOpen) {
-      setShadeOpen(false);
-    } else if (key === 'Escape') {
-      simulator.pressBack();
-    }
-  });
-  useEffect(() => {
-    // The capture phase, because react-native-web's TextInput stops the event's propagation.
-    const listener = (event: KeyboardEvent) => handleKeyDown(event);
-    window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
-  }, []);
-
   function toggleShade() {
     // The shade takes the window focus, as Recents does, which closes the panel.
     phone.screen.pressRecents();
-    setShadeOpen(!isShadeOpen);
-  }
-
-  function pressHome() {
-    setShadeOpen(false);
-    phone.screen.pressHome();
+    shadeStore.setState({isOpen: !isShadeOpen});
   }
 
   return (
@@ -58,8 +39,8 @@ export function PhoneScreen({simulator}: {simulator: Simulator}) {
       <EdgeHandle phone={phone} />
       <PanelWindow key={processId} phone={phone} runtime={runtime} />
       {prompt && <PromptDialog prompt={prompt} />}
-      {isShadeOpen && <Shade phone={phone} onClose={() => setShadeOpen(false)} />}
-      <SystemBars phone={phone} onToggleShade={toggleShade} onHome={pressHome} />
+      {isShadeOpen && <Shade phone={phone} onClose={() => shadeStore.setState({isOpen: false})} />}
+      <SystemBars phone={phone} onToggleShade={toggleShade} onHome={simulator.pressHome} />
       {!phone.screen.isOn() && (
         <button className="layer screen-off" onClick={() => phone.screen.turnOn()}>
           Tap to wake

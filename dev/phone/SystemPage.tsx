@@ -60,7 +60,7 @@ export function SystemPage({phone, page}: PhoneProps & {page: Page}) {
       <p className="note">
         Simulated Android page
         <br />
-        {intent.component ?? intent.action}
+        <small>{intent.component ?? intent.action}</small>
       </p>
     </Layer>
   );

@@ -90,7 +90,7 @@
 
   button {
     flex-direction: column;
-    gap: 4px;
+    gap: 2px;
     border-radius: 17px;
     line-height: 14px;
   }

@@ -1,3 +1,4 @@
+import {createStore, type StoreApi} from 'zustand';
 import {enablePanel} from '../../src/services/panelService';
 import {runHeadlessTask} from '../../src/services/runHeadlessTask';
 import type {Runtime} from '../../src/services/runtime';
@@ -14,7 +15,9 @@ export interface Simulator {
   /** The runtime of the app's current process. A kill or a reboot replaces it. */
   readonly runtime: Runtime;
   readonly processId: number;
+  shadeStore: StoreApi<{isOpen: boolean}>;
   pressBack(): void;
+  pressHome(): void;
   /** Stops saving and deletes the data of every preset. The page must be reloaded afterwards. */
   eraseData(): void;
 }
@@ -55,6 +58,7 @@ export async function startSimulator(options: PreviewOptions): Promise<Simulator
   });
   const stopSaving = phone.subscribe(() => localStorage.setItem(phoneStateKey, phone.saveState()));
   const sendBackToApp = installBackHandler();
+  const shadeStore = createStore(() => ({isOpen: false}));
 
   let process = {id: 1, device: phone.device, runtime: startRuntime(phone.device)};
   function getProcess() {
@@ -67,6 +71,7 @@ export async function startSimulator(options: PreviewOptions): Promise<Simulator
 
   const simulator: Simulator = {
     phone,
+    shadeStore,
     get runtime() {
       return getProcess().runtime;
     },
@@ -76,9 +81,15 @@ export async function startSimulator(options: PreviewOptions): Promise<Simulator
     pressBack() {
       const isAppFocused =
         phone.appWindow.getState().isResumed && phone.overlay.getState().panelPhase === 'closed';
-      if (!isAppFocused || !sendBackToApp()) {
+      if (shadeStore.getState().isOpen) {
+        shadeStore.setState({isOpen: false});
+      } else if (!isAppFocused || !sendBackToApp()) {
         phone.screen.pressBack();
       }
+    },
+    pressHome() {
+      shadeStore.setState({isOpen: false});
+      phone.screen.pressHome();
     },
     eraseData() {
       stopSaving();

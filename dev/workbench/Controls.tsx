@@ -41,6 +41,12 @@ export function Controls({simulator, options, children}: ControlsProps) {
   const {billing, clock, media, recorder} = phone;
   usePhoneChanges(phone);
 
+  function addWidgets() {
+    phone.homeWidgets.addWidget('miniPanel');
+    phone.homeWidgets.addWidget('openPanel');
+    simulator.pressHome();
+  }
+
   function reset() {
     simulator.eraseData();
     location.assign(`?device=${options.preset}`);
@@ -92,7 +98,7 @@ export function Controls({simulator, options, children}: ControlsProps) {
       <div className="actions">
         <button onClick={() => setSearchParam('scenario', 'panel')}>Skip setup</button>
         <button onClick={() => clock.advanceMinutes(1)}>+1 minute</button>
-        <button onClick={() => clock.advanceHours(1)}>+1 hour</button>
+        <button onClick={addWidgets}>Add widgets</button>
         <button onClick={() => phone.overlay.killService()}>Kill service</button>
         <button onClick={() => phone.reboot()}>Reboot</button>
         <button onClick={reset}>Reset</button>

@@ -28,7 +28,6 @@ export function Workbench({options}: {options: PreviewOptions}) {
     function handleStart() {
       window.sidelight = iframe.contentWindow?.sidelight;
       setSimulator(window.sidelight);
-      iframe.focus();
     }
     iframe.addEventListener('simulatorstart', handleStart);
     return () => iframe.removeEventListener('simulatorstart', handleStart);
@@ -47,7 +46,7 @@ export function Workbench({options}: {options: PreviewOptions}) {
           <button onClick={() => simulator?.pressBack()}>
             <Glyph name="chevron-left" size={16} /> Back
           </button>
-          <button onClick={() => simulator?.phone.screen.pressHome()}>
+          <button onClick={() => simulator?.pressHome()}>
             <Glyph name="circle" size={14} /> Home
           </button>
           <button onClick={() => setLandscape(!isLandscape)}>
