@@ -4,7 +4,7 @@ import {setUpPhones} from './support/setUpPhones.mjs';
 const openPhone = setUpPhones();
 
 const getServiceSwitch = page => page.getByRole('switch', {name: 'Control panel'});
-const getExplanation = page => page.getByRole('dialog', {name: 'Allow the panel over other apps'});
+const getExplanation = page => page.getByRole('dialog', {name: 'Allow the control panel'});
 
 async function openOverlayPermissionPage() {
   const page = await openPhone();
