@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sheet,
   },
-  regular: {minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 20},
+  regular: {minHeight: MIN_TOUCH_SIZE, minWidth: 112, paddingHorizontal: SPACING.lg},
   compact: {minHeight: 40, paddingHorizontal: 18},
   disabled: {opacity: DISABLED_OPACITY},
   title: {flexShrink: 1, textAlign: 'center'},

@@ -29,7 +29,6 @@ export function TextField({label, error, hint, counter, trailing, ...inputProps}
       </Text>
       <View style={[styles.box, {borderColor, backgroundColor: colors.surface}]}>
         <TextInput
-          disableFullscreenUI
           {...inputProps}
           aria-label={label}
           placeholderTextColor={colors.textSecondary}

@@ -2,13 +2,15 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {SnackbarAnchor} from '../components/snackbar/SnackbarAnchor';
+import {useIsLandscape} from '../screens/shared/useIsLandscape';
 import {useColors} from '../theme/ColorsContext';
-import {CONTENT_COLUMN} from '../theme/dimensions';
+import {CONTENT_COLUMN, SPACING, TAB_RAIL_WIDTH} from '../theme/dimensions';
 import {TabBarItem} from './TabBarItem';
 
 export function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps) {
   const colors = useColors();
   const isFocused = useIsFocused();
+  const isRail = useIsLandscape();
 
   function selectTab({key, name}: {key: string; name: string}) {
     // `useScrollToTop` listens for this event.
@@ -16,29 +18,41 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
     navigation.navigate(name);
   }
 
+  const items = state.routes.map((route, index) => (
+    <TabBarItem
+      key={route.key}
+      title={route.name}
+      renderIcon={descriptors[route.key]?.options.tabBarIcon}
+      isSelected={index === state.index}
+      onPress={() => selectTab(route)}
+    />
+  ));
+  const frameStyle = {
+    backgroundColor: colors.surface,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+
+  if (isRail) {
+    return (
+      <View style={[styles.railFrame, frameStyle, {paddingTop: insets.top}]}>
+        <View role="tablist" style={styles.rail}>
+          {items}
+        </View>
+      </View>
+    );
+  }
   return (
-    <SnackbarAnchor
-      isActive={isFocused}
-      style={{
-        backgroundColor: colors.surface,
-        paddingBottom: insets.bottom,
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-      }}
-    >
-      <View role="tablist" style={styles.items}>
-        {state.routes.map((route, index) => (
-          <TabBarItem
-            key={route.key}
-            title={route.name}
-            renderIcon={descriptors[route.key]?.options.tabBarIcon}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route)}
-          />
-        ))}
+    <SnackbarAnchor isActive={isFocused} style={[frameStyle, {paddingRight: insets.right}]}>
+      <View role="tablist" style={styles.bar}>
+        {items}
       </View>
     </SnackbarAnchor>
   );
 }
 
-const styles = StyleSheet.create({items: {...CONTENT_COLUMN, flexDirection: 'row'}});
+const styles = StyleSheet.create({
+  bar: {...CONTENT_COLUMN, flexDirection: 'row'},
+  railFrame: {justifyContent: 'center'},
+  rail: {width: TAB_RAIL_WIDTH, gap: SPACING.sm},
+});

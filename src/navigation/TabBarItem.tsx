@@ -46,7 +46,14 @@ export function TabBarItem({title, renderIcon, isSelected, onPress}: TabBarItemP
 }
 
 const styles = StyleSheet.create({
-  item: {flex: 1, minHeight: 64, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs},
+  item: {
+    flexGrow: 1,
+    flexBasis: 64,
+    minHeight: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
   iconFrame: {width: 56, height: 32, alignItems: 'center', justifyContent: 'center'},
   pill: {borderRadius: RADIUS.pill},
   title: {fontWeight: '500'},

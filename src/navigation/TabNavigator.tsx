@@ -7,6 +7,7 @@ import {Icon} from '../components/Icon';
 import type {IconName} from '../domain/icon';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import type {TabParamList} from '../screens/routes';
+import {useIsLandscape} from '../screens/shared/useIsLandscape';
 import {ThemesScreen} from '../screens/themes/ThemesScreen';
 import {TabBar} from './TabBar';
 
@@ -19,8 +20,10 @@ function createTabOptions(icon: IconName): BottomTabNavigationOptions {
 }
 
 export function TabNavigator() {
+  const tabBarPosition = useIsLandscape() ? 'left' : 'bottom';
+
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false, tabBarPosition}}>
       <Tab.Screen name="Home" getComponent={() => HomeScreen} options={createTabOptions('home')} />
       <Tab.Screen
         name="Themes"

@@ -32,7 +32,7 @@ export const DARK_COLORS: AppColors = {
   background: '#000000',
   surface: '#121214',
   raised: '#1C1C1F',
-  raisedInset: '#2B2B2F',
+  raisedInset: '#26262A',
   accent: '#FFFFFF',
   onAccent: '#000000',
   text: '#EDEDEF',

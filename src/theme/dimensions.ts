@@ -5,6 +5,7 @@ export const RADIUS = {inner: 4, sm: 8, md: 12, lg: 16, card: 20, sheet: 28, pil
 export const GUTTER = 16;
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
+export const TAB_RAIL_WIDTH = 80;
 export const DISABLED_OPACITY = 0.4;
 
 /** Centers content on tablets and in landscape. */

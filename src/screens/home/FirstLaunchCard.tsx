@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {SPACING} from '../../theme/dimensions';
+import {useIsLandscape} from '../shared/useIsLandscape';
 import {PanelMiniature} from './PanelMiniature';
 import {StatusHeader} from './StatusHeader';
 import type {PanelService} from './usePanelService';
@@ -15,7 +16,7 @@ const MAX_MINIATURE_HEIGHT = 300;
 
 export function FirstLaunchCard({service: {status, turnOn, turnOff}}: {service: PanelService}) {
   const frame = useSafeAreaFrame();
-  const isLandscape = frame.width > frame.height;
+  const isLandscape = useIsLandscape();
   const height = Math.min(
     Math.max(frame.height - RESERVED_HEIGHT, MIN_MINIATURE_HEIGHT),
     MAX_MINIATURE_HEIGHT,

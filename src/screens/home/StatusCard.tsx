@@ -8,12 +8,14 @@ import {PanelMiniature} from './PanelMiniature';
 import {StatusHeader} from './StatusHeader';
 import type {HomeStatus, PanelService} from './usePanelService';
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
+/** At font scale 1. In a narrower window the status would not fit beside the miniature. */
+const MIN_SIDE_BY_SIDE_WIDTH = 275;
 
 export function StatusCard({service}: {service: PanelService}) {
   const {status, turnOn, turnOff, openPanel} = service;
   const side = useData(({handle}) => handle.side);
-  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked = width < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
   const ready = {
     message: `Swipe in from the ${side} edge to open your panel.`,
     action: {title: 'Open panel', onPress: openPanel},

@@ -3,6 +3,7 @@ import {IconDisc} from '../../components/IconDisc';
 import {Text} from '../../components/Text';
 import type {IconName} from '../../domain/icon';
 import {SPACING} from '../../theme/dimensions';
+import {useIsLandscape} from '../shared/useIsLandscape';
 
 interface PermissionHeadingProps {
   icon: IconName;
@@ -11,9 +12,15 @@ interface PermissionHeadingProps {
 }
 
 export function PermissionHeading({icon, title, summary}: PermissionHeadingProps) {
+  const isLandscape = useIsLandscape();
+
   return (
     <View style={styles.heading}>
-      <IconDisc name={icon} />
+      {!isLandscape && (
+        <View style={styles.icon}>
+          <IconDisc name={icon} />
+        </View>
+      )}
       <Text role="heading" aria-live="polite" variant="subtitle" style={styles.title}>
         {title}
       </Text>
@@ -26,6 +33,7 @@ export function PermissionHeading({icon, title, summary}: PermissionHeadingProps
 
 const styles = StyleSheet.create({
   heading: {paddingHorizontal: SPACING.sm},
-  title: {marginTop: SPACING.md, textAlign: 'center'},
+  icon: {marginBottom: SPACING.md},
+  title: {textAlign: 'center'},
   summary: {marginTop: SPACING.xs, textAlign: 'center'},
 });

@@ -3,8 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../../theme/ColorsContext';
 
+interface ScreenFrameProps {
+  /** The tab rail already covers the left inset. */
+  isBesideRail?: boolean;
+  children: ReactNode;
+}
+
 /** Fills the window and keeps `children` clear of the status bar and side cutouts. */
-export function ScreenFrame({children}: {children: ReactNode}) {
+export function ScreenFrame({isBesideRail = false, children}: ScreenFrameProps) {
   const colors = useColors();
   const {top, left, right} = useSafeAreaInsets();
 
@@ -15,7 +21,7 @@ export function ScreenFrame({children}: {children: ReactNode}) {
         {
           backgroundColor: colors.background,
           paddingTop: top,
-          paddingLeft: left,
+          paddingLeft: isBesideRail ? 0 : left,
           paddingRight: right,
         },
       ]}

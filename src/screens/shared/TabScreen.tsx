@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '../../components/Text';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
+import {useIsLandscape} from './useIsLandscape';
 
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
@@ -14,8 +16,13 @@ interface TabScreenProps extends ScreenBodyProps {
 }
 
 export function TabScreen({title, actions, footer, isScrollable = true, children}: TabScreenProps) {
+  const insets = useSafeAreaInsets();
+  // In landscape the tab bar is a side rail, which does not cover the bottom inset.
+  const isBesideRail = useIsLandscape();
+  const paddingBottom = isBesideRail ? insets.bottom : 0;
+
   return (
-    <ScreenFrame>
+    <ScreenFrame isBesideRail={isBesideRail}>
       <View style={[styles.header, isScrollable && CONTENT_COLUMN]}>
         <Text
           role="heading"
@@ -29,7 +36,7 @@ export function TabScreen({title, actions, footer, isScrollable = true, children
         {actions}
       </View>
       <ScreenBody isScrollable={isScrollable}>{children}</ScreenBody>
-      <View style={styles.footer}>{footer}</View>
+      <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
     </ScreenFrame>
   );
 }
