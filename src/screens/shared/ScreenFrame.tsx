@@ -13,6 +13,7 @@ interface ScreenFrameProps {
 export function ScreenFrame({isBesideRail = false, children}: ScreenFrameProps) {
   const colors = useColors();
   const {top, left, right} = useSafeAreaInsets();
+  const paddingLeft = isBesideRail ? 0 : left;
 
   return (
     <View
@@ -21,7 +22,7 @@ export function ScreenFrame({isBesideRail = false, children}: ScreenFrameProps) 
         {
           backgroundColor: colors.background,
           paddingTop: top,
-          paddingLeft: isBesideRail ? 0 : left,
+          paddingLeft,
           paddingRight: right,
         },
       ]}
