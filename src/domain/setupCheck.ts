@@ -1,6 +1,6 @@
 import {getCapability} from './capability';
 import {PERMISSION_KEYS, type Grants, type PermissionKey} from './permission';
-import type {Profile} from './profile';
+import {getProfilePermissions, listProfiles} from './profile';
 import {TILE_CATALOG} from './tileCatalog';
 import type {TileKey} from './tileKeys';
 import type {UserData} from './userData';
@@ -45,17 +45,6 @@ function getTilePermissions(tileKey: TileKey, apiLevel: number): PermissionKey[]
   return permission && mode === 'direct' && !OPT_IN_KEYS.includes(permission) ? [permission] : [];
 }
 
-function getProfilePermissions({ringMode, brightness, dnd, rotation}: Profile): PermissionKey[] {
-  const keys: PermissionKey[] = [];
-  if (brightness !== null || rotation !== 'leave') {
-    keys.push('writeSettings');
-  }
-  if (ringMode !== 'leave' || dnd !== 'leave') {
-    keys.push('dndAccess');
-  }
-  return keys;
-}
-
 function findNeededKeys(data: SetupData, apiLevel: number): Set<PermissionKey> {
   const {settings, layout, handle, recorder, schedules, profiles} = data;
   const scheduledProfileIds = new Set(
@@ -76,7 +65,9 @@ function findNeededKeys(data: SetupData, apiLevel: number): Set<PermissionKey> {
   return new Set([
     ...PERMISSION_KEYS.filter(key => isNeededByFeature[key]),
     ...layout.tiles.flatMap(({key}) => getTilePermissions(key, apiLevel)),
-    ...profiles.filter(({id}) => scheduledProfileIds.has(id)).flatMap(getProfilePermissions),
+    ...listProfiles(profiles)
+      .filter(({id}) => scheduledProfileIds.has(id))
+      .flatMap(getProfilePermissions),
   ]);
 }
 

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {PanelBackground} from './PanelBackground';
 import {PanelHeader} from './PanelHeader';
 import {usePanelStyle} from './PanelStyleContext';
+import {ProfileChips} from './ProfileChips';
 
 interface PanelProps {
   /** The tiles: a `PanelGrid`, or `EmptyPanel`. */
@@ -18,6 +19,7 @@ export function Panel({children, maxHeight}: PanelProps) {
     <View style={{paddingBottom: metrics.padding}}>
       <PanelHeader />
       {children}
+      <ProfileChips />
     </View>
   );
   return (

@@ -3,6 +3,7 @@ import {combineUnsubscribes} from './combineUnsubscribes';
 import {startDeviceSync} from './deviceSync';
 import {startPanelServiceSync} from './panelService';
 import {startRecorderSync} from './recorder/recorderSync';
+import {startAutomationSync} from './profiles/syncAutomation';
 import {startDndTracking} from './ringerAndDnd';
 import {createRuntime, type Runtime} from './runtime';
 
@@ -11,6 +12,7 @@ const BACKGROUND_SERVICES = [
   startPanelServiceSync,
   startDndTracking,
   startRecorderSync,
+  startAutomationSync,
 ];
 
 /** Loads the stored data and starts everything that runs whichever root is showing. */
