@@ -56,11 +56,6 @@ export function FlashlightTile({size}: {size: TileSize}) {
         style={isLarge ? styles.largeButton : [styles.wideButton, {paddingLeft: cardPadding}]}
       >
         <TileIcon status={status} size={size} />
-        {isLarge && (
-          <PanelText variant="body" isSecondary style={styles.largeStatus}>
-            {status.statusText}
-          </PanelText>
-        )}
       </PanelPressable>
       <View
         style={isLarge ? styles.largeDetails : [styles.wideDetails, {marginRight: cardPadding}]}
@@ -69,8 +64,11 @@ export function FlashlightTile({size}: {size: TileSize}) {
           {label}
         </PanelText>
         <FlashlightLevels height={isLarge ? 32 : 16} />
-        <View aria-hidden>
+        <View aria-hidden style={styles.footer}>
           <TileBadge badge={badge} />
+          <PanelText variant="caption" isSecondary>
+            {status.statusText}
+          </PanelText>
         </View>
       </View>
     </View>
@@ -82,7 +80,7 @@ const styles = StyleSheet.create({
   wideButton: {zIndex: 2, justifyContent: 'center', paddingRight: 8},
   wideDetails: {flex: 1, justifyContent: 'center', gap: 4},
   large: {justifyContent: 'space-between'},
-  largeButton: {flexDirection: 'row', justifyContent: 'space-between'},
-  largeStatus: {padding: 4},
+  largeButton: {flex: 1},
+  footer: {flexDirection: 'row', justifyContent: 'space-between'},
   largeDetails: {gap: 6},
 });
