@@ -7,6 +7,8 @@ export interface SnackbarMessage {
 
 export interface SnackbarController {
   show(message: SnackbarMessage): void;
+  /** Does nothing once another message has replaced `message`. */
+  hide(message: SnackbarMessage): void;
   /** Lifts the snackbar `height` dp off the bottom until the returned function is called. */
   addClearance(height: number): () => void;
 }

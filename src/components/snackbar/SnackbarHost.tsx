@@ -13,6 +13,7 @@ export function SnackbarHost({children}: {children: ReactNode}) {
   const controller = useMemo<SnackbarController>(
     () => ({
       show: message => setCurrent(previous => ({key: (previous?.key ?? 0) + 1, message})),
+      hide: message => setCurrent(shown => (shown?.message === message ? null : shown)),
       addClearance(height) {
         const clearance = {height};
         setClearances(all => [...all, clearance]);
