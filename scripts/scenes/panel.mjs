@@ -1,40 +1,9 @@
 import {getPanelWindow} from '../../test/e2e/support/actions.mjs';
-
-const SIZES = {'1x1': {w: 1, h: 1}, '2x1': {w: 2, h: 1}, '2x2': {w: 2, h: 2}};
-
-/** Each entry is `key` (1×1) or `key:size`. */
-function setTiles(page, entries, grid = {}) {
-  const tiles = entries.map((entry, index) => {
-    const [key, size = '1x1'] = entry.split(':');
-    const placement = {pageGroup: 0, col: 0, row: 0, ...SIZES[size]};
-    return {id: `tile-${index}`, kind: 'toggle', key, packageName: null, ...placement};
-  });
-  return changeLayout(page, {tiles, ...grid});
-}
-
-function changeLayout(page, changes) {
-  return page.evaluate(layoutChanges => {
-    const {dataStore} = window.sidelight.runtime;
-    dataStore.commit({layout: {...dataStore.getState().layout, ...layoutChanges}});
-  }, changes);
-}
-
-function changeSettings(page, changes) {
-  return page.evaluate(
-    settings => window.sidelight.runtime.dataStore.updateSettings(settings),
-    changes,
-  );
-}
+import {atEverySize, changeLayout, changeSettings, pressButton, setTiles} from '../panelSteps.mjs';
 
 function startPlayback(page, fields) {
   return page.evaluate(session => window.sidelight.phone.media.startPlayback(session), fields);
 }
-
-function pressButton(page, name) {
-  return getPanelWindow(page).getByRole('button', {name}).click();
-}
-
-const atEverySize = key => [`${key}:2x2`, `${key}:2x1`, key];
 
 const sceneSteps = {
   default() {},

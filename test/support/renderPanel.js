@@ -27,11 +27,13 @@ export async function renderPanel({isOpen = true, ...options} = {}) {
 
 /** The open panel, or null. */
 export function queryPanel() {
-  return screen.queryByLabelText('Control panel');
+  // Home's switch has the same label.
+  const elements = screen.queryAllByLabelText('Control panel');
+  return elements.find(element => element.props.role === 'dialog') ?? null;
 }
 
 export function withinPanel() {
-  return within(screen.getByLabelText('Control panel'));
+  return within(queryPanel());
 }
 
 /** A tile by its full label. Its accessible name goes on with the state and the badge. */
