@@ -1,11 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Theme} from '../../domain/theme';
 import {useActiveTheme} from '../../services/activeTheme';
 import {useData} from '../../services/hooks';
 import {GUTTER, SPACING} from '../../theme/dimensions';
+import {useTabScreenWidth} from '../shared/useTabScreenWidth';
 import {ThemeCard} from './ThemeCard';
 
 const MIN_COLUMN_COUNT = 2;
@@ -27,12 +27,12 @@ interface ThemeGridProps {
 }
 
 export function ThemeGrid({themes, header, onOpenTheme}: ThemeGridProps) {
-  const {width, fontScale} = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
+  const screenWidth = useTabScreenWidth();
   const activeThemeId = useActiveTheme().id;
   const isPro = useData(({settings}) => settings.isPro);
 
-  const gridWidth = width - insets.left - insets.right - 2 * SIDE_PADDING;
+  const gridWidth = screenWidth - 2 * SIDE_PADDING;
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
     Math.floor(gridWidth / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))),
