@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import {useReducedMotion} from '../components/useReducedMotion';
 import type {TilePlacement} from '../domain/layout';
-import {countPages} from '../domain/packTiles';
+import {countPages, sortByReadingOrder} from '../domain/packTiles';
 import {PageDots} from './PageDots';
 import {getSpanSize} from './panelMetrics';
 import {usePanelStyle} from './PanelStyleContext';
@@ -25,9 +25,12 @@ export interface PanelGridProps {
   onPageChange?(pageIndex: number): void;
   /** Returns a keyed element that positions itself on the strip of pages (`getTileFrame`). */
   renderTile?(tile: TilePlacement): ReactNode;
-  /** Both default to what the tiles need. */
+  /** Defaults to what the tiles need. */
   pageCount?: number;
-  rowCount?: number;
+  /** Shows every row and the page dots, so that moving a tile never changes the height. */
+  hasFixedHeight?: boolean;
+  /** Drawn on the strip, behind the tiles. */
+  children?: ReactNode;
 }
 
 function renderPlacedTile(tile: TilePlacement) {
@@ -43,42 +46,49 @@ export function PanelGrid({
   pageIndex: requestedPageIndex,
   onPageChange,
   renderTile = renderPlacedTile,
-  ...counts
+  pageCount: requestedPageCount,
+  hasFixedHeight = false,
+  children,
 }: PanelGridProps) {
   const {metrics} = usePanelStyle();
   const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scrolledOffset = useRef(0);
+  const scrolledPageIndex = useRef(0);
+  /** Set while the pager scrolls by itself. The pages that it passes are not reported. */
+  const targetPageIndex = useRef<number | null>(null);
   const {width, gridRows} = metrics;
-  const pageCount = counts.pageCount ?? countPages(tiles, metrics);
+  const pageCount = requestedPageCount ?? countPages(tiles, metrics);
   const pageIndex = Math.min(requestedPageIndex, pageCount - 1);
   const {height} = getSpanSize(
-    {w: 1, h: counts.rowCount ?? countUsedRows(tiles, gridRows)},
+    {w: 1, h: hasFixedHeight ? gridRows : countUsedRows(tiles, gridRows)},
     metrics,
   );
 
-  // TalkBack follows this order, and packing may put a later tile into an earlier hole.
+  // TalkBack follows this order.
   const tileElements = useMemo(
-    () => [...tiles].sort((a, b) => a.row - b.row || a.col - b.col).map(renderTile),
+    () => sortByReadingOrder(tiles).map(renderTile),
     [tiles, renderTile],
   );
 
   useEffect(() => {
-    if (Math.round(scrolledOffset.current / width) !== pageIndex) {
+    if ((targetPageIndex.current ?? scrolledPageIndex.current) !== pageIndex) {
+      targetPageIndex.current = pageIndex === scrolledPageIndex.current ? null : pageIndex;
       pagerRef.current?.scrollTo({x: pageIndex * width, animated: !isMotionReduced});
     }
   }, [pageIndex, width, isMotionReduced]);
 
   function handleScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
-    scrolledOffset.current = nativeEvent.contentOffset.x;
-    onPageChange?.(Math.round(scrolledOffset.current / width));
+    scrolledPageIndex.current = Math.round(nativeEvent.contentOffset.x / width);
+    if (targetPageIndex.current === null) {
+      onPageChange?.(scrolledPageIndex.current);
+    } else if (targetPageIndex.current === scrolledPageIndex.current) {
+      targetPageIndex.current = null;
+    }
   }
 
   return (
     <>
       <ScrollView
-        // A new width moves the page boundaries, so the pager starts again from its first page.
-        key={width}
         ref={pagerRef}
         horizontal
         pagingEnabled
@@ -87,11 +97,21 @@ export function PanelGrid({
         overScrollMode="never"
         scrollEventThrottle={32}
         onScroll={handleScroll}
+        onScrollBeginDrag={() => (targetPageIndex.current = null)}
+        // A page can be scrolled to only once it is laid out, and a new width moves its offset.
+        onContentSizeChange={() =>
+          pagerRef.current?.scrollTo({x: pageIndex * width, animated: false})
+        }
         style={styles.pager}
       >
-        <View style={[styles.strip, {width: width * pageCount, height}]}>{tileElements}</View>
+        <View style={[styles.strip, {width: width * pageCount, height}]}>
+          {children}
+          {tileElements}
+        </View>
       </ScrollView>
-      {pageCount > 1 && <PageDots pageIndex={pageIndex} pageCount={pageCount} />}
+      {(hasFixedHeight || pageCount > 1) && (
+        <PageDots pageIndex={pageIndex} pageCount={pageCount} />
+      )}
     </>
   );
 }

@@ -1,0 +1,66 @@
+import {getCenter, waitForAnimations} from '../../test/e2e/support/actions.mjs';
+import {
+  getEditorTile,
+  getPageTab,
+  liftTile,
+  openLayoutEditor,
+  pressButton,
+} from '../../test/e2e/support/layoutEditor.mjs';
+
+function createScene(name, run, setUp) {
+  return {
+    name,
+    scenario: 'ready',
+    async run(page) {
+      if (setUp) {
+        await page.evaluate(setUp);
+      }
+      await openLayoutEditor(page);
+      await run?.(page);
+    },
+  };
+}
+
+async function searchGallery(page, query) {
+  await pressButton(page, 'Add tile');
+  await page.getByRole('searchbox').fill(query);
+}
+
+export const scenes = [
+  createScene('canvas'),
+  createScene('selected', page => getEditorTile(page, 'Flashlight').click()),
+  createScene('dragging', async page => {
+    const {x, y} = await getCenter(getEditorTile(page, 'Flashlight'));
+    await liftTile(page, 'Bluetooth');
+    await page.mouse.move(x + 20, y + 20, {steps: 10});
+  }),
+  createScene('new-page', async page => {
+    const {x, y} = await getCenter(getPageTab(page));
+    await liftTile(page, 'Camera');
+    await page.mouse.move(x, y, {steps: 10});
+    await page.getByRole('img', {name: 'Page 3 of'}).waitFor();
+  }),
+  createScene('five-columns', page => page.getByRole('radio', {name: '5 columns'}).click()),
+  createScene('removed', async page => {
+    await page.getByRole('radio', {name: '3 columns'}).click();
+    await waitForAnimations(page);
+    await getEditorTile(page, 'Music').click();
+    await pressButton(page, 'Remove Music');
+  }),
+  createScene('list', async page => {
+    await pressButton(page, 'Show as list');
+    await getEditorTile(page, 'Music').click();
+  }),
+  createScene('opening', page => pressButton(page, 'Position & animation')),
+  createScene('gallery', page => pressButton(page, 'Add tile')),
+  createScene('gallery-search', page => searchGallery(page, 'cl')),
+  createScene('gallery-no-match', page => searchGallery(page, 'zzz')),
+  createScene('app-picker', async page => {
+    await pressButton(page, 'Add tile');
+    await pressButton(page, 'All apps');
+  }),
+  createScene('empty', undefined, () => {
+    const {dataStore} = window.sidelight.runtime;
+    dataStore.commit({layout: {...dataStore.getState().layout, tiles: []}});
+  }),
+];

@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
+import {PressTarget} from '../../../components/PressTarget';
+import type {TilePlacement} from '../../../domain/layout';
+import {getPageIndex} from '../../../domain/packTiles';
+import {getTileFrame} from '../../../panel/panelMetrics';
+import {usePanelStyle} from '../../../panel/PanelStyleContext';
+import {SPRINGS} from '../../../theme/motion';
+import {getTileControlProps} from '../getTileControlProps';
+import {TileFace} from '../TileFace';
+import type {LayoutEditor} from '../useLayoutEditor';
+import {TileOutline} from './TileOutline';
+
+interface CanvasTileProps {
+  editor: LayoutEditor;
+  tile: TilePlacement;
+  /** Leaves only a dashed outline where the tile will land. */
+  isLifted: boolean;
+  isSelected: boolean;
+}
+
+export function CanvasTile({editor, tile, isLifted, isSelected}: CanvasTileProps) {
+  const {metrics} = usePanelStyle();
+  const {left, top, width, height} = getTileFrame(tile, metrics);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: withSpring(left, SPRINGS.large)},
+      {translateY: withSpring(top, SPRINGS.large)},
+    ],
+  }));
+
+  return (
+    <Animated.View style={[styles.cell, {width, height}, positionStyle]}>
+      <PressTarget
+        {...getTileControlProps(editor, tile, getPageIndex(tile, metrics))}
+        style={styles.fill}
+      >
+        <View style={[styles.fill, isLifted && styles.hidden]}>
+          <TileFace tile={tile} />
+        </View>
+      </PressTarget>
+      {(isLifted || isSelected) && <TileOutline tile={tile} isDashed={isLifted} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {position: 'absolute', left: 0, top: 0},
+  fill: {flex: 1},
+  hidden: {opacity: 0},
+});
