@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from '../components/useReducedMotion';
 import {GuideScreen} from '../screens/guide/GuideScreen';
+import {LayoutEditorScreen} from '../screens/layoutEditor/LayoutEditorScreen';
 import type {StackParamList} from '../screens/routes';
 import {ScannerScreen} from '../screens/scanner/ScannerScreen';
 import {SetupCheckScreen} from '../screens/setupCheck/SetupCheckScreen';
@@ -22,6 +23,7 @@ export function StackNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ThemeEditor" getComponent={() => ThemeEditorScreen} />
+      <Stack.Screen name="LayoutEditor" getComponent={() => LayoutEditorScreen} />
       <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
       <Stack.Screen name="ShortcutApp" getComponent={() => ShortcutAppScreen} />
       <Stack.Screen name="SetupCheck" getComponent={() => SetupCheckScreen} />

@@ -35,6 +35,10 @@ export function useLaunchTargets(): void {
       navigation.navigate('ShortcutApp', {launchId: createId(), shortcutKey}, {pop: true});
       return;
     }
+    if (target === 'layout') {
+      navigation.navigate('LayoutEditor', undefined, {pop: true});
+      return;
+    }
     if (target === 'scanner') {
       navigation.navigate('Scanner', {launchId: createId()}, {pop: true});
       return;

@@ -3,6 +3,9 @@ import {getPageIndex} from '../domain/packTiles';
 
 export const MAX_PANEL_WIDTH = 440;
 
+/** The window's `justifyContent` for each panel position. */
+export const JUSTIFICATIONS = {top: 'flex-start', center: 'center', bottom: 'flex-end'} as const;
+
 const MAX_FONT_SCALE = 1.3;
 const MIN_ROW_HEIGHT = 80;
 /** The column pitch that the longest badge, and the longest label, need at text scale 1. */
@@ -65,7 +68,10 @@ export function getSpanSize({w, h}: Pick<TilePlacement, 'w' | 'h'>, metrics: Pan
 }
 
 /** The frame of a packed tile on the strip of all pages, which lie side by side. */
-export function getTileFrame(tile: TilePlacement, metrics: PanelMetrics): Frame {
+export function getTileFrame(
+  tile: Pick<TilePlacement, 'col' | 'row' | 'w' | 'h'>,
+  metrics: PanelMetrics,
+): Frame {
   const {width, padding, gap, cellWidth, rowHeight, gridRows} = metrics;
   return {
     left: getPageIndex(tile, metrics) * width + padding + tile.col * (cellWidth + gap),

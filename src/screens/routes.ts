@@ -15,6 +15,7 @@ export type StackParamList = {
   /** `launchId` differs for each launch from the panel. */
   Scanner: {launchId: string};
   ShortcutApp: {launchId: string; shortcutKey: ShortcutKey};
+  LayoutEditor: undefined;
   SetupCheck: undefined;
   Guide: undefined;
 };

@@ -4,12 +4,11 @@ import type {EdgeInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../components/useReducedMotion';
 import {useData, useDeviceState, useRuntime} from '../../services/hooks';
 import {ignoreFailure} from '../../services/ignoreFailure';
+import {JUSTIFICATIONS} from '../panelMetrics';
 import {createEnterAnimation, createExitAnimation, createMotionStyle} from '../panelMotion';
 import {usePanelStyle} from '../PanelStyleContext';
 import {useIsCountingDown} from '../tiles/recorder/useIsCountingDown';
 import {useReportBounds} from './useReportBounds';
-
-const JUSTIFICATIONS = {top: 'flex-start', center: 'center', bottom: 'flex-end'} as const;
 
 interface PanelWindowProps {
   /** The distance that the panel keeps from each edge of the window. */

@@ -4,6 +4,7 @@ import {GuideLink} from '../guide/GuideLink';
 import {TabScreen} from '../shared/TabScreen';
 import {DamagedDataNotice} from './DamagedDataNotice';
 import {FirstLaunchCard} from './FirstLaunchCard';
+import {LayoutRow} from './LayoutRow';
 import {SetupCheckRow} from './SetupCheckRow';
 import {StatusCard} from './StatusCard';
 import {ThemeRow} from './ThemeRow';
@@ -21,6 +22,7 @@ export function HomeScreen() {
       {service.status === 'stopped' && <GuideLink />}
       <RowGroup title="Make it yours">
         <ThemeRow />
+        <LayoutRow />
       </RowGroup>
       <RowGroup>
         <SetupCheckRow />
