@@ -23,10 +23,17 @@ interface PanelPreviewProps {
   style: StyleProp<ViewStyle>;
   /** Drawn between the theme's backdrop gradient and the panel. */
   backdrop?: ReactNode;
+  /** Nests the panel in another view, such as a blur of the backdrop. */
+  wrapPanel?(panel: ReactNode): ReactNode;
 }
 
 /** The first page of the user's real panel in `theme`. It takes no input. */
-export function PanelPreview({theme, style, backdrop}: PanelPreviewProps) {
+export function PanelPreview({
+  theme,
+  style,
+  backdrop,
+  wrapPanel = panel => panel,
+}: PanelPreviewProps) {
   const {Gradient} = useDevice().views;
   const layout = useData(data => data.layout);
   const tiles = useMemo(() => packTiles(layout.tiles, layout), [layout]);
@@ -45,24 +52,26 @@ export function PanelPreview({theme, style, backdrop}: PanelPreviewProps) {
     >
       <Gradient colors={getPreviewBackdrop(theme)} style={StyleSheet.absoluteFill} />
       {backdrop}
-      <View aria-hidden style={styles.content}>
-        <ScaleToFit style={styles.content}>
-          <PanelStyleProvider
-            theme={theme}
-            grid={layout}
-            width={PREVIEW_PANEL_WIDTH}
-            hasWindowBlur={hasWindowBlur}
-          >
-            <Panel>
-              {tiles.length === 0 ? (
-                <EmptyPanel />
-              ) : (
-                <PanelGrid tiles={tiles} pageIndex={0} renderTile={renderFirstPageTile} />
-              )}
-            </Panel>
-          </PanelStyleProvider>
-        </ScaleToFit>
-      </View>
+      {wrapPanel(
+        <View aria-hidden style={styles.content}>
+          <ScaleToFit style={styles.content}>
+            <PanelStyleProvider
+              theme={theme}
+              grid={layout}
+              width={PREVIEW_PANEL_WIDTH}
+              hasWindowBlur={hasWindowBlur}
+            >
+              <Panel>
+                {tiles.length === 0 ? (
+                  <EmptyPanel />
+                ) : (
+                  <PanelGrid tiles={tiles} pageIndex={0} renderTile={renderFirstPageTile} />
+                )}
+              </Panel>
+            </PanelStyleProvider>
+          </ScaleToFit>
+        </View>,
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import {BUILT_IN_THEMES} from '../builtInThemes';
-import {THEME_STYLES, type Theme} from '../theme';
+import {THEME_STYLES, type Theme, type ThemeStyle} from '../theme';
 
 export const THEME_FILTERS = ['all', 'dynamic', 'mine', ...THEME_STYLES] as const;
 export type ThemeFilter = (typeof THEME_FILTERS)[number];
@@ -10,9 +10,13 @@ interface GallerySources {
   dynamicTheme: Theme;
 }
 
-/** Takes one theme of each style in turn, so that the first rows show every style. */
-function interleaveStyles(themes: readonly Theme[]): Theme[] {
-  const groups = THEME_STYLES.map(style => themes.filter(theme => theme.style === style));
+function listStyleThemes(style: ThemeStyle): Theme[] {
+  return BUILT_IN_THEMES.filter(theme => theme.style === style);
+}
+
+/** Takes one theme of each style in turn, so that the first rows show every style and Dynamic. */
+function interleaveStyles(dynamicTheme: Theme): Theme[] {
+  const groups = [...THEME_STYLES.map(listStyleThemes), [dynamicTheme]];
   const roundCount = Math.max(...groups.map(group => group.length));
   return Array.from({length: roundCount}).flatMap((_, index) =>
     groups.flatMap(group => group[index] ?? []),
@@ -26,12 +30,12 @@ export function filterThemes(
 ): Theme[] {
   switch (filter) {
     case 'all':
-      return [...[...savedThemes].reverse(), dynamicTheme, ...interleaveStyles(BUILT_IN_THEMES)];
+      return [...[...savedThemes].reverse(), ...interleaveStyles(dynamicTheme)];
     case 'dynamic':
       return [dynamicTheme];
     case 'mine':
       return [...savedThemes].reverse();
     default:
-      return BUILT_IN_THEMES.filter(theme => theme.style === filter);
+      return listStyleThemes(filter);
   }
 }

@@ -1,23 +1,67 @@
-import {StyleSheet} from 'react-native';
-import {findTheme} from '../../domain/themes/resolveTheme';
-import {PanelPreview} from '../../panel/PanelPreview';
-import {useActiveTheme} from '../../services/activeTheme';
-import {useData, useDeviceState} from '../../services/hooks';
+import {IconButton} from '../../components/IconButton';
+import {fixThemeContrast} from '../../domain/themes/fixThemeContrast';
+import {useRuntime} from '../../services/hooks';
 import type {ScreenProps} from '../routes';
 import {StackScreen} from '../shared/StackScreen';
+import {useIsLandscape} from '../shared/useIsLandscape';
+import {BlurNote} from './BlurNote';
+import {EditorButtons} from './EditorButtons';
+import {EditorControls} from './EditorControls';
+import {EditorLayout} from './EditorLayout';
+import {EditorPreview} from './EditorPreview';
+import {EditorSheets} from './EditorSheets';
+import {getInitialTheme} from './getInitialTheme';
+import {ReadabilityWarning} from './ReadabilityWarning';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+import {useThemeCommands} from './useThemeCommands';
+import {useThemeDraft} from './useThemeDraft';
 
-export function ThemeEditorScreen({route}: ScreenProps<'ThemeEditor'>) {
-  const activeTheme = useActiveTheme();
-  const savedThemes = useData(data => data.themes);
-  const wallpaperColors = useDeviceState(({wallpaper}) => wallpaper?.colors ?? null);
-  const {themeId = activeTheme.id} = route.params;
-  const theme = findTheme(themeId, {savedThemes, wallpaperColors}) ?? activeTheme;
+export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>) {
+  const runtime = useRuntime();
+  const draft = useThemeDraft(() => getInitialTheme(runtime, params));
+  const commands = useThemeCommands(draft, {isImport: params.importedTheme !== undefined});
+  const isLandscape = useIsLandscape();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const {theme} = draft;
+
+  function fixContrast() {
+    const {bgColors, textColor, transparency} = fixThemeContrast(theme);
+    draft.edit({bgColors, textColor, transparency});
+  }
+
+  // A phone in landscape has no height to spare for a footer, but a wide app bar.
+  const buttons = <EditorButtons draft={draft} commands={commands} isInAppBar={isLandscape} />;
 
   return (
-    <StackScreen title={theme.name} isScrollable={false}>
-      <PanelPreview theme={theme} style={styles.preview} />
+    <StackScreen
+      title={theme.name}
+      isScrollable={false}
+      actions={
+        <>
+          {isLandscape && buttons}
+          <IconButton icon="share-2" label="Share" onPress={() => commands.setOpenSheet('share')} />
+          <IconButton
+            icon="more-vertical"
+            label="More options"
+            onPress={() => commands.setOpenSheet('menu')}
+          />
+        </>
+      }
+      footer={!isLandscape && !isKeyboardVisible && buttons}
+    >
+      <EditorLayout
+        isLandscape={isLandscape}
+        preview={
+          <>
+            <EditorPreview theme={theme} isLocked={commands.isLocked} />
+            {!isKeyboardVisible && theme.blur > 0 && <BlurNote />}
+            {!isKeyboardVisible && <ReadabilityWarning theme={theme} onFix={fixContrast} />}
+          </>
+        }
+        controls={<EditorControls draft={draft} />}
+      />
+      <EditorSheets draft={draft} commands={commands} />
+      {commands.discardDialog}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({preview: {flex: 1}});

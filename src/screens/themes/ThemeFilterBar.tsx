@@ -1,7 +1,6 @@
-import {Chip} from '../../components/Chip';
-import {ChipRow} from '../../components/ChipRow';
 import {THEME_FILTERS, type ThemeFilter} from '../../domain/themes/filterThemes';
 import {STYLE_NAMES} from '../../domain/themes/themeLabels';
+import {ChoiceChips} from './ChoiceChips';
 
 const FILTER_NAMES: Record<ThemeFilter, string> = {
   all: 'All',
@@ -17,15 +16,12 @@ interface ThemeFilterBarProps {
 
 export function ThemeFilterBar({value, onChange}: ThemeFilterBarProps) {
   return (
-    <ChipRow label="Filter themes" isScrollable>
-      {THEME_FILTERS.map(filter => (
-        <Chip
-          key={filter}
-          title={FILTER_NAMES[filter]}
-          isSelected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
-    </ChipRow>
+    <ChoiceChips
+      label="Filter themes"
+      values={THEME_FILTERS}
+      titles={FILTER_NAMES}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, type ReactElement} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {Theme} from '../../domain/theme';
 import {useActiveTheme} from '../../services/activeTheme';
@@ -22,11 +22,10 @@ const getThemeId = (theme: Theme) => theme.id;
 
 interface ThemeGridProps {
   themes: readonly Theme[];
-  header?: ReactElement;
   onOpenTheme(themeId: string): void;
 }
 
-export function ThemeGrid({themes, header, onOpenTheme}: ThemeGridProps) {
+export function ThemeGrid({themes, onOpenTheme}: ThemeGridProps) {
   const {fontScale} = useWindowDimensions();
   const screenWidth = useTabScreenWidth();
   const activeThemeId = useActiveTheme().id;
@@ -58,7 +57,6 @@ export function ThemeGrid({themes, header, onOpenTheme}: ThemeGridProps) {
       numColumns={columnCount}
       keyExtractor={getThemeId}
       renderItem={renderCard}
-      ListHeaderComponent={header}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
     />

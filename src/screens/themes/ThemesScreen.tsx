@@ -3,12 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
-import {createDynamicTheme} from '../../domain/themes/createDynamicTheme';
 import {filterThemes} from '../../domain/themes/filterThemes';
-import {useData, useDeviceState} from '../../services/hooks';
+import {useData} from '../../services/hooks';
+import {useDynamicTheme} from '../../services/themes/useDynamicTheme';
 import type {TabParamList} from '../routes';
 import {ScreenBody} from '../shared/ScreenBody';
 import {TabScreen} from '../shared/TabScreen';
+import {DynamicThemeCard} from './DynamicThemeCard';
 import {ThemeFilterBar} from './ThemeFilterBar';
 import {ThemeGrid} from './ThemeGrid';
 
@@ -19,8 +20,7 @@ export function ThemesScreen({
   const navigation = useNavigation();
   const filter = route.params?.filter ?? 'all';
   const savedThemes = useData(data => data.themes);
-  const wallpaperColors = useDeviceState(({wallpaper}) => wallpaper?.colors ?? null);
-  const dynamicTheme = useMemo(() => createDynamicTheme(wallpaperColors), [wallpaperColors]);
+  const dynamicTheme = useDynamicTheme();
   const themes = useMemo(
     () => filterThemes(filter, {savedThemes, dynamicTheme}),
     [filter, savedThemes, dynamicTheme],
@@ -32,16 +32,16 @@ export function ThemesScreen({
   );
   const createTheme = () => navigation.navigate('ThemeEditor', {});
 
-  return (
-    <TabScreen
-      title="Themes"
-      isScrollable={false}
-      actions={<IconButton icon="plus" label="New theme" onPress={createTheme} />}
-    >
-      <ThemeFilterBar value={filter} onChange={next => tabNavigation.setParams({filter: next})} />
-      {themes.length > 0 ? (
-        <ThemeGrid key={filter} themes={themes} onOpenTheme={openTheme} />
-      ) : (
+  function renderContent() {
+    if (filter === 'dynamic') {
+      return (
+        <ScreenBody>
+          <DynamicThemeCard theme={dynamicTheme} onPress={() => openTheme(dynamicTheme.id)} />
+        </ScreenBody>
+      );
+    }
+    if (themes.length === 0) {
+      return (
         <ScreenBody>
           <EmptyState
             icon="palette"
@@ -50,7 +50,28 @@ export function ThemesScreen({
             action={{title: 'Create a theme', variant: 'filled', onPress: createTheme}}
           />
         </ScreenBody>
-      )}
+      );
+    }
+    return <ThemeGrid key={filter} themes={themes} onOpenTheme={openTheme} />;
+  }
+
+  return (
+    <TabScreen
+      title="Themes"
+      isScrollable={false}
+      actions={
+        <>
+          <IconButton
+            icon="download"
+            label="Import a theme"
+            onPress={() => navigation.navigate('ThemeImport')}
+          />
+          <IconButton icon="plus" label="New theme" onPress={createTheme} />
+        </>
+      }
+    >
+      <ThemeFilterBar value={filter} onChange={next => tabNavigation.setParams({filter: next})} />
+      {renderContent()}
     </TabScreen>
   );
 }

@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
+
+interface EditorLayoutProps {
+  isLandscape: boolean;
+  preview: ReactNode;
+  controls: ReactNode;
+}
+
+/** Gives each part a size that ignores its content, so that no control moves during a drag. */
+export function EditorLayout({isLandscape, preview, controls}: EditorLayoutProps) {
+  return (
+    <View style={[styles.layout, isLandscape ? styles.landscape : CONTENT_COLUMN]}>
+      <View style={[styles.preview, isLandscape && styles.landscapePreview]}>{preview}</View>
+      <View style={isLandscape ? styles.landscapeControls : styles.portraitControls}>
+        {controls}
+      </View>
+    </View>
+  );
+}
+
+/** The tabs and the tallest group of controls, at the default font scale. */
+const CONTROLS_HEIGHT = 330;
+
+const styles = StyleSheet.create({
+  layout: {flex: 1, gap: SPACING.md, paddingHorizontal: GUTTER},
+  landscape: {flexDirection: 'row'},
+  preview: {flex: 1, gap: SPACING.xs},
+  landscapePreview: {paddingBottom: SPACING.sm},
+  portraitControls: {height: CONTROLS_HEIGHT, maxHeight: '54%'},
+  landscapeControls: {width: '54%', maxWidth: 480},
+});

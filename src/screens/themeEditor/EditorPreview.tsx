@@ -1,0 +1,55 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../../components/Badge';
+import type {Theme} from '../../domain/theme';
+import {PanelPreview} from '../../panel/PanelPreview';
+import {useHasWindowBlur} from '../../panel/useHasWindowBlur';
+import {useColors} from '../../theme/ColorsContext';
+import {RADIUS, SPACING} from '../../theme/dimensions';
+import {useActivityViews} from '../shared/ActivityViewsContext';
+import {BackdropShapes} from './BackdropShapes';
+
+interface EditorPreviewProps {
+  theme: Theme;
+  isLocked: boolean;
+}
+
+/** The real panel over shapes that show its transparency, and its blur where the phone has one. */
+export const EditorPreview = memo(function Preview({theme, isLocked}: EditorPreviewProps) {
+  const colors = useColors();
+  const {Blur} = useActivityViews();
+  const blurRadius = useHasWindowBlur(theme) ? theme.blur : 0;
+
+  function wrapInBlur(panel: ReactNode) {
+    return (
+      <Blur radius={blurRadius} style={styles.fill}>
+        <View collapsable={false} style={styles.panelArea}>
+          {panel}
+        </View>
+      </Blur>
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      <PanelPreview
+        theme={theme}
+        style={styles.preview}
+        backdrop={<BackdropShapes />}
+        wrapPanel={wrapInBlur}
+      />
+      {isLocked && (
+        <View style={[styles.lock, {backgroundColor: colors.surface}]}>
+          <Badge icon="lock" title="PRO" />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  preview: {flex: 1, padding: 0, borderRadius: RADIUS.card},
+  panelArea: {flex: 1, padding: 10},
+  lock: {position: 'absolute', top: SPACING.sm, right: SPACING.sm, borderRadius: RADIUS.pill},
+});
