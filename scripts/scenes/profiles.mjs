@@ -1,0 +1,101 @@
+const WEEKDAYS = [1, 2, 3, 4, 5];
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+
+const WEEK = [
+  ['home', '07:00', WEEKDAYS],
+  ['work', '09:00', WEEKDAYS],
+  ['home', '18:00', WEEKDAYS],
+  ['home', '09:00', [6, 7]],
+  ['gaming', '19:00', [6]],
+  ['night', '22:30', EVERY_DAY],
+];
+
+const press = (page, name, role = 'button') => page.getByRole(role, {name}).last().click();
+const openTab = page => press(page, 'Profiles', 'tab');
+
+function storeWeek(page) {
+  const schedules = WEEK.map(([profileId, startTime, days], index) => ({
+    id: `schedule-${index}`,
+    profileId,
+    startTime,
+    days,
+    enabled: true,
+    createdAt: new Date(index).toISOString(),
+  }));
+  return page.evaluate(items => {
+    const {dataStore} = window.sidelight.runtime;
+    dataStore.commit({schedules: items});
+    dataStore.updateSettings({activeProfileId: 'work'});
+  }, schedules);
+}
+
+async function openWeek(page) {
+  await storeWeek(page);
+  await openTab(page);
+}
+
+async function openEditor(page) {
+  await openWeek(page);
+  await press(page, /^Edit Night/);
+}
+
+const revokeDndAccess = page =>
+  page.evaluate(() => window.sidelight.phone.permissions.revoke('dndAccess'));
+
+const sceneSteps = {
+  empty: openTab,
+  week: openWeek,
+  'home-chip': storeWeek,
+  async chooser(page) {
+    await storeWeek(page);
+    await press(page, /^Active profile/);
+  },
+  async timed(page) {
+    await openWeek(page);
+    await press(page, /^Apply for a while/);
+    await press(page, /^Gaming/);
+    await page.getByText('Gaming applied').waitFor();
+  },
+  async result(page) {
+    await revokeDndAccess(page);
+    await openTab(page);
+    await press(page, 'Apply Night');
+    await page.getByRole('dialog').waitFor();
+  },
+  async 'failed-schedule'(page) {
+    await openWeek(page);
+    await revokeDndAccess(page);
+    await page.evaluate(() => window.sidelight.phone.clock.advanceTo('2027-01-12T22:31'));
+  },
+  editor: openEditor,
+  async 'new-profile'(page) {
+    await openTab(page);
+    await press(page, 'New profile');
+    await press(page, 'Save');
+  },
+  async icons(page) {
+    await openEditor(page);
+    await press(page, 'Change icon');
+  },
+  async themes(page) {
+    await openEditor(page);
+    await press(page, /^Panel theme/);
+  },
+  async schedule(page) {
+    await openEditor(page);
+    await press(page, /^22:30/);
+  },
+  async 'schedule-tie'(page) {
+    await page.evaluate(() =>
+      window.sidelight.phone.clock.setFormat({is24Hour: false, firstWeekday: 7}),
+    );
+    await openEditor(page);
+    await press(page, /^Add a schedule/);
+    await page.getByRole('textbox', {name: 'Hour'}).fill('6');
+  },
+};
+
+export const scenes = [
+  ...Object.entries(sceneSteps).map(([name, run]) => ({name, scenario: 'ready', run})),
+  {name: 'panel-chips', scenario: 'panel', run: page => press(page, 'Work profile')},
+];

@@ -1,0 +1,37 @@
+import {Button} from '../../components/Button';
+import {Row} from '../../components/Row';
+import type {Profile} from '../../domain/profile';
+import {describeProfile} from '../../domain/profiles/describeProfile';
+import {useData} from '../../services/hooks';
+
+interface ProfileRowProps {
+  profile: Profile;
+  onEdit(profileId: string): void;
+  onApply(profileId: string): void;
+}
+
+export function ProfileRow({profile, onEdit, onApply}: ProfileRowProps) {
+  const {id, name, icon} = profile;
+  const isActive = useData(({settings}) => settings.activeProfileId === id);
+  const summary = describeProfile(profile);
+
+  return (
+    <Row
+      icon={icon}
+      title={name}
+      subtitle={summary}
+      label={`Edit ${name}, ${summary}`}
+      onPress={() => onEdit(id)}
+      trailing={
+        <Button
+          title={isActive ? 'Active' : 'Apply'}
+          label={isActive ? `${name} is active. Apply again` : `Apply ${name}`}
+          icon={isActive ? 'check' : undefined}
+          variant={isActive ? 'filled' : 'tonal'}
+          isCompact
+          onPress={() => onApply(id)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import * as v from 'valibot';
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {Notice} from '../../../components/Notice';
+import {Sheet} from '../../../components/Sheet';
+import {type Schedule, ScheduleSchema} from '../../../domain/schedule';
+import {DayPicker} from './DayPicker';
+import {TimePicker} from './TimePicker';
+
+interface ScheduleSheetProps {
+  schedule: Schedule;
+  getTieText(schedule: Schedule): string | null;
+  onDone(schedule: Schedule): void;
+  /** Absent for a new schedule. */
+  onDelete?: () => void;
+  onClose(): void;
+}
+
+export function ScheduleSheet({
+  schedule,
+  getTieText,
+  onDone,
+  onDelete,
+  onClose,
+}: ScheduleSheetProps) {
+  const [startTime, setStartTime] = useState<string | null>(schedule.startTime);
+  const [days, setDays] = useState(schedule.days);
+  const result = v.safeParse(ScheduleSchema, {...schedule, startTime, days});
+  const daysError = result.issues?.find(issue => v.getDotPath(issue) === 'days')?.message;
+  const tieText = result.success ? getTieText(result.output) : null;
+
+  function finish() {
+    if (result.success) {
+      onDone(result.output);
+      onClose();
+    }
+  }
+
+  function deleteSchedule() {
+    onDelete?.();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={onDelete ? 'Edit schedule' : 'New schedule'}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          {onDelete ? (
+            <Button title="Delete" variant="destructive" onPress={deleteSchedule} />
+          ) : (
+            <Button title="Cancel" onPress={onClose} />
+          )}
+          <Button title="Done" variant="filled" isDisabled={!result.success} onPress={finish} />
+        </ButtonRow>
+      }
+    >
+      <TimePicker initialTime={schedule.startTime} onChange={setStartTime} />
+      <DayPicker days={days} error={daysError} onChange={setDays} />
+      {tieText && <Notice title={tieText} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import {View} from 'react-native';
+import {RowGroup} from '../../../components/RowGroup';
+import {SliderRow} from '../../../components/SliderRow';
+import type {ProfileSettings} from '../../../domain/profile';
+import {RING_MODE_NAMES} from '../../../domain/profiles/describeProfile';
+import {SETTING_NAMES} from '../../../domain/profiles/describeReport';
+import {RING_MODES} from '../../../domain/sound';
+import {SettingChoice} from './SettingChoice';
+import {ThemeField} from './ThemeField';
+
+const DEFAULT_BRIGHTNESS = 50;
+
+const LEAVE_OPTION = {value: 'leave', title: 'Leave'} as const;
+const RING_MODE_OPTIONS = [
+  LEAVE_OPTION,
+  ...RING_MODES.map(value => ({value, title: RING_MODE_NAMES[value]})),
+];
+const SWITCH_OPTIONS = [
+  LEAVE_OPTION,
+  {value: 'on', title: 'On'},
+  {value: 'off', title: 'Off'},
+] as const;
+const BRIGHTNESS_OPTIONS = [LEAVE_OPTION, {value: 'set', title: 'Set'}] as const;
+
+interface SettingFieldsProps {
+  profile: ProfileSettings;
+  onChange(changes: Partial<ProfileSettings>): void;
+}
+
+export function SettingFields({profile, onChange}: SettingFieldsProps) {
+  return (
+    <RowGroup title="What it sets" footnote="“Leave” keeps whatever your phone is set to.">
+      <SettingChoice
+        icon="bell"
+        title={SETTING_NAMES.ringMode}
+        options={RING_MODE_OPTIONS}
+        value={profile.ringMode}
+        onChange={ringMode => onChange({ringMode})}
+      />
+      <SettingChoice
+        icon="moon"
+        title={SETTING_NAMES.dnd}
+        options={SWITCH_OPTIONS}
+        value={profile.dnd}
+        onChange={dnd => onChange({dnd})}
+      />
+      <View>
+        <SettingChoice
+          icon="sun"
+          title={SETTING_NAMES.brightness}
+          options={BRIGHTNESS_OPTIONS}
+          value={profile.brightness === null ? 'leave' : 'set'}
+          onChange={choice =>
+            onChange({
+              brightness: choice === 'set' ? (profile.brightness ?? DEFAULT_BRIGHTNESS) : null,
+            })
+          }
+        />
+        {profile.brightness !== null && (
+          <SliderRow
+            title="Brightness level"
+            unit="%"
+            min={0}
+            max={100}
+            value={profile.brightness}
+            onChange={brightness => onChange({brightness})}
+          />
+        )}
+      </View>
+      <SettingChoice
+        icon="rotate-cw"
+        title={SETTING_NAMES.rotation}
+        options={SWITCH_OPTIONS}
+        value={profile.rotation}
+        onChange={rotation => onChange({rotation})}
+      />
+      <ThemeField themeId={profile.themeId} onChange={themeId => onChange({themeId})} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import {FlashList} from '@shopify/flash-list';
+import {ChoiceRow} from '../../../components/ChoiceRow';
+import {Sheet} from '../../../components/Sheet';
+import {SETTING_NAMES} from '../../../domain/profiles/describeReport';
+import type {Theme} from '../../../domain/theme';
+import {isThemeLocked} from '../../../domain/themes/isThemeLocked';
+import {ThemeThumbnail} from '../../themes/ThemeThumbnail';
+
+const THUMBNAIL_SIZE = 48;
+
+interface ThemeSheetProps {
+  themes: readonly Theme[];
+  selectedThemeId: string | null;
+  isPro: boolean;
+  onSelect(themeId: string | null): void;
+  onClose(): void;
+}
+
+export function ThemeSheet({themes, selectedThemeId, isPro, onSelect, onClose}: ThemeSheetProps) {
+  return (
+    <Sheet title={SETTING_NAMES.theme} isFullHeight onClose={onClose}>
+      <FlashList
+        data={themes}
+        keyExtractor={theme => theme.id}
+        ListHeaderComponent={
+          <ChoiceRow
+            title="Leave"
+            subtitle="Keeps whichever theme is on"
+            isSelected={selectedThemeId === null}
+            onPress={() => onSelect(null)}
+          />
+        }
+        renderItem={({item: theme}) => (
+          <ChoiceRow
+            title={theme.name}
+            subtitle={isThemeLocked(theme, isPro) ? 'Needs Pro' : undefined}
+            leading={<ThemeThumbnail theme={theme} size={THUMBNAIL_SIZE} />}
+            isSelected={theme.id === selectedThemeId}
+            onPress={() => onSelect(theme.id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import {type ComponentRef, type Ref, useState} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {IconButton} from '../../../components/IconButton';
+import {useColors} from '../../../theme/ColorsContext';
+import {RADIUS} from '../../../theme/dimensions';
+import {INPUT_TEXT} from '../../../theme/typography';
+
+interface TimeUnitFieldProps {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  label: 'Hour' | 'Minute';
+  text: string;
+  onChangeText(text: string): void;
+  onStep(direction: 1 | -1): void;
+  onBlur(): void;
+}
+
+/** Two digits that can be typed or stepped. */
+export function TimeUnitField({
+  ref,
+  label,
+  text,
+  onChangeText,
+  onStep,
+  onBlur,
+}: TimeUnitFieldProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColor = isFocused ? colors.accent : colors.surface;
+
+  return (
+    <View style={styles.column}>
+      <IconButton
+        icon="chevron-up"
+        label={`Later ${label.toLowerCase()}`}
+        onPress={() => onStep(1)}
+      />
+      <View style={[styles.box, {backgroundColor: colors.surface, borderColor}]}>
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={text}
+          inputMode="numeric"
+          maxLength={2}
+          selectTextOnFocus
+          disableFullscreenUI
+          allowFontScaling={false}
+          cursorColor={colors.accent}
+          onChangeText={onChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          style={[styles.input, {color: colors.text}]}
+        />
+      </View>
+      <IconButton
+        icon="chevron-down"
+        label={`Earlier ${label.toLowerCase()}`}
+        onPress={() => onStep(-1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {alignItems: 'center'},
+  box: {width: 92, height: 80, flexDirection: 'row', borderWidth: 2, borderRadius: RADIUS.card},
+  input: {
+    ...INPUT_TEXT,
+    padding: 0,
+    fontSize: 46,
+    fontWeight: '500',
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+  },
+});
