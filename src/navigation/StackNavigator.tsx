@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from '../components/useReducedMotion';
 import {GuideScreen} from '../screens/guide/GuideScreen';
 import {LayoutEditorScreen} from '../screens/layoutEditor/LayoutEditorScreen';
+import {ProfileEditorScreen} from '../screens/profiles/editor/ProfileEditorScreen';
 import type {StackParamList} from '../screens/routes';
 import {ScannerScreen} from '../screens/scanner/ScannerScreen';
 import {SetupCheckScreen} from '../screens/setupCheck/SetupCheckScreen';
@@ -26,6 +27,7 @@ export function StackNavigator() {
       <Stack.Screen name="LayoutEditor" getComponent={() => LayoutEditorScreen} />
       <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
       <Stack.Screen name="ShortcutApp" getComponent={() => ShortcutAppScreen} />
+      <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
       <Stack.Screen name="SetupCheck" getComponent={() => SetupCheckScreen} />
       <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
     </Stack.Navigator>

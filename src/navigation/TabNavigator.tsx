@@ -6,6 +6,7 @@ import {
 import {Icon} from '../components/Icon';
 import type {IconName} from '../domain/icon';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {ProfilesScreen} from '../screens/profiles/ProfilesScreen';
 import type {TabParamList} from '../screens/routes';
 import {useIsLandscape} from '../screens/shared/useIsLandscape';
 import {ThemesScreen} from '../screens/themes/ThemesScreen';
@@ -29,6 +30,11 @@ export function TabNavigator() {
         name="Themes"
         getComponent={() => ThemesScreen}
         options={createTabOptions('palette')}
+      />
+      <Tab.Screen
+        name="Profiles"
+        getComponent={() => ProfilesScreen}
+        options={createTabOptions('sliders')}
       />
     </Tab.Navigator>
   );

@@ -43,7 +43,7 @@ export function useLaunchTargets(): void {
       navigation.navigate('Scanner', {launchId: createId()}, {pop: true});
       return;
     }
-    navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+    navigation.navigate('Tabs', {screen: target === 'profiles' ? 'Profiles' : 'Home'}, {pop: true});
   });
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import type {ShortcutKey} from '../domain/tileKeys';
 export type TabParamList = {
   Home: undefined;
   Themes: {filter?: ThemeFilter} | undefined;
+  Profiles: undefined;
 };
 
 export type StackParamList = {
@@ -16,6 +17,8 @@ export type StackParamList = {
   Scanner: {launchId: string};
   ShortcutApp: {launchId: string; shortcutKey: ShortcutKey};
   LayoutEditor: undefined;
+  /** Without `profileId`, it starts a new profile. */
+  ProfileEditor: {profileId?: string; isAddingSchedule?: boolean};
   SetupCheck: undefined;
   Guide: undefined;
 };

@@ -4,6 +4,7 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import {useData} from '../../services/hooks';
 import {SPACING} from '../../theme/dimensions';
+import {ActiveProfileChip} from '../profiles/ActiveProfileChip';
 import {PanelMiniature} from './PanelMiniature';
 import {StatusHeader} from './StatusHeader';
 import type {HomeStatus, PanelService} from './usePanelService';
@@ -45,6 +46,7 @@ export function StatusCard({service}: {service: PanelService}) {
         <Text tone="secondary" style={styles.message}>
           {message}
         </Text>
+        <ActiveProfileChip />
         <Button {...action} variant="filled" isCompact />
       </View>
     </Card>
@@ -57,5 +59,5 @@ const styles = StyleSheet.create({
   miniature: {width: '38%', maxWidth: 150, minHeight: 184},
   wideMiniature: {height: 184},
   details: {flexGrow: 1, flexShrink: 1, paddingLeft: 6, paddingRight: SPACING.xs},
-  message: {flexGrow: 1, marginBottom: SPACING.sm},
+  message: {flexGrow: 1, marginBottom: SPACING.xs},
 });
