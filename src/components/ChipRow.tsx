@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentRef, ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {GUTTER, SPACING} from '../theme/dimensions';
 
@@ -7,10 +7,11 @@ interface ChipRowProps {
   label: string;
   /** Keeps one line that scrolls from edge to edge and brings its own gutter. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 }
 
-export function ChipRow({label, isScrollable = false, children}: ChipRowProps) {
+export function ChipRow({label, isScrollable = false, scrollViewRef, children}: ChipRowProps) {
   if (!isScrollable) {
     return (
       <View role="group" aria-label={label} style={styles.wrapping}>
@@ -20,6 +21,7 @@ export function ChipRow({label, isScrollable = false, children}: ChipRowProps) {
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="group"
       aria-label={label}

@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
 /** Draws two or more evenly spaced `colors` from the top left to the bottom right. */
@@ -9,6 +9,8 @@ export interface GradientProps {
 
 export interface BlurProps {
   radius: number;
+  /** One view that fills the blur and stays sharp. Android also blurs siblings drawn above it. */
+  children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 

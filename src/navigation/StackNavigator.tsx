@@ -8,6 +8,7 @@ import {ScannerScreen} from '../screens/scanner/ScannerScreen';
 import {SetupCheckScreen} from '../screens/setupCheck/SetupCheckScreen';
 import {ShortcutAppScreen} from '../screens/shortcutApp/ShortcutAppScreen';
 import {ThemeEditorScreen} from '../screens/themeEditor/ThemeEditorScreen';
+import {ThemeImportScreen} from '../screens/themeImport/ThemeImportScreen';
 import {TabNavigator} from './TabNavigator';
 import {useLaunchTargets} from './useLaunchTargets';
 
@@ -25,6 +26,7 @@ export function StackNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ThemeEditor" getComponent={() => ThemeEditorScreen} />
       <Stack.Screen name="LayoutEditor" getComponent={() => LayoutEditorScreen} />
+      <Stack.Screen name="ThemeImport" getComponent={() => ThemeImportScreen} />
       <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
       <Stack.Screen name="ShortcutApp" getComponent={() => ShortcutAppScreen} />
       <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />

@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ThemeFilter} from '../domain/themes/filterThemes';
+import type {SharedTheme} from '../domain/themes/sharedTheme';
 import type {ShortcutKey} from '../domain/tileKeys';
 
 export type TabParamList = {
@@ -11,8 +12,9 @@ export type TabParamList = {
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  /** Without `themeId`, it starts a new theme from the active one. */
-  ThemeEditor: {themeId?: string};
+  /** Without either parameter, it starts a new theme from the active one. */
+  ThemeEditor: {themeId?: string; importedTheme?: SharedTheme};
+  ThemeImport: undefined;
   /** `launchId` differs for each launch from the panel. */
   Scanner: {launchId: string};
   ShortcutApp: {launchId: string; shortcutKey: ShortcutKey};

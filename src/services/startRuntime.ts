@@ -6,6 +6,7 @@ import {startRecorderSync} from './recorder/recorderSync';
 import {startAutomationSync} from './profiles/syncAutomation';
 import {startDndTracking} from './ringerAndDnd';
 import {createRuntime, type Runtime} from './runtime';
+import {startThemeImageCleanup} from './themes/themeImages';
 
 const BACKGROUND_SERVICES = [
   startDeviceSync,
@@ -13,6 +14,7 @@ const BACKGROUND_SERVICES = [
   startDndTracking,
   startRecorderSync,
   startAutomationSync,
+  startThemeImageCleanup,
 ];
 
 /** Loads the stored data and starts everything that runs whichever root is showing. */
