@@ -16,6 +16,13 @@ export function getDetectionStatus(snapshot: DeviceSnapshot): DetectionStatus {
   return errors.foregroundApp ? 'failed' : 'available';
 }
 
+export function setHiddenInApp({dataStore}: Runtime, packageName: string, isHidden: boolean): void {
+  const {handle} = dataStore.getState();
+  const otherNames = handle.hiddenInPackages.filter(name => name !== packageName);
+  const hiddenInPackages = isHidden ? [...otherNames, packageName] : otherNames;
+  dataStore.commit({handle: {...handle, hiddenInPackages}});
+}
+
 /** Skips a value that Android already has. After a failure, the next call writes again. */
 function createFlagWriter(write: (value: boolean) => Promise<unknown>): (value: boolean) => void {
   let writtenValue: boolean | null = null;

@@ -1,0 +1,94 @@
+import {memo, useState} from 'react';
+import {Button} from '../../components/Button';
+import {Notice} from '../../components/Notice';
+import {Row} from '../../components/Row';
+import {RowGroup} from '../../components/RowGroup';
+import {Sheet} from '../../components/Sheet';
+import {useSnackbar} from '../../components/useSnackbar';
+import {getDetectionStatus, setHiddenInApp} from '../../services/handle/gameHiding';
+import {useData, useDeviceState, useRuntime} from '../../services/hooks';
+import {AppPicker} from '../appPicker/AppPicker';
+import {useRequestPermission} from '../permission/useRequestPermission';
+import {useSaveAction} from '../shared/useSaveAction';
+import {HiddenAppRow} from './HiddenAppRow';
+
+/** Memoized, so that a slider drag on the same screen does not render the list. */
+export const GamesSection = memo(function Games() {
+  const runtime = useRuntime();
+  const requestPermission = useRequestPermission();
+  const runSave = useSaveAction();
+  const showSnackbar = useSnackbar();
+  const packageNames = useData(({handle}) => handle.hiddenInPackages);
+  const status = useDeviceState(getDetectionStatus);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const closePicker = () => setIsPickerOpen(false);
+
+  function saveApp(packageName: string, isHidden: boolean) {
+    return runSave(() => setHiddenInApp(runtime, packageName, isHidden));
+  }
+
+  function removeApp(packageName: string, label: string) {
+    if (saveApp(packageName, false)) {
+      const action = {title: 'Undo', onPress: () => saveApp(packageName, true)};
+      showSnackbar({text: `Removed ${label}`, action});
+    }
+  }
+
+  return (
+    <>
+      <RowGroup title="Hide in games">
+        {status === 'unsupported' && (
+          <Notice
+            title="Not supported on this phone"
+            message="Your phone doesn't tell apps which game is open, so the handle always shows."
+          />
+        )}
+        {status === 'failed' && (
+          <Notice title="Hiding is paused" message="Android didn't say which app is open.">
+            <Button title="Try again" isCompact onPress={runtime.mirrors.foregroundApp.refresh} />
+          </Notice>
+        )}
+        {status === 'needsPermission' && packageNames.length > 0 && (
+          <Notice title="Hiding is paused" message="It needs Usage access, which is off.">
+            <Button
+              title="Allow"
+              label="Allow Usage access"
+              isCompact
+              onPress={() => requestPermission('usageAccess')}
+            />
+          </Notice>
+        )}
+        {packageNames.map(packageName => (
+          <HiddenAppRow
+            key={packageName}
+            packageName={packageName}
+            isDisabled={status !== 'available'}
+            onRemove={label => removeApp(packageName, label)}
+          />
+        ))}
+        <Row
+          icon="gamepad"
+          title="Choose games"
+          subtitle="The handle stays away while you play"
+          hasChevron
+          isDisabled={status === 'unsupported' || status === 'failed'}
+          onPress={async () => setIsPickerOpen(await requestPermission('usageAccess'))}
+        />
+      </RowGroup>
+      <Sheet
+        isOpen={isPickerOpen}
+        title="Hide the handle in"
+        isFullHeight
+        onClose={closePicker}
+        footer={<Button title="Done" variant="filled" onPress={closePicker} />}
+      >
+        <AppPicker
+          isMultiSelect
+          isGamesFirst
+          selectedPackageNames={packageNames}
+          onPressApp={({packageName}) => saveApp(packageName, !packageNames.includes(packageName))}
+        />
+      </Sheet>
+    </>
+  );
+});

@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Row';
+import {useInstalledApp} from '../../services/useInstalledApp';
+import {useColors} from '../../theme/ColorsContext';
+import {RADIUS} from '../../theme/dimensions';
+import {AppIcon} from '../appPicker/AppIcon';
+
+const ICON_SIZE = 32;
+
+interface HiddenAppRowProps {
+  packageName: string;
+  isDisabled: boolean;
+  onRemove(label: string): void;
+}
+
+/** An uninstalled app stays listed, so that it is hidden again after a reinstall. */
+export function HiddenAppRow({packageName, isDisabled, onRemove}: HiddenAppRowProps) {
+  const colors = useColors();
+  const app = useInstalledApp(packageName);
+  const label = app?.label ?? packageName;
+
+  return (
+    <Row
+      title={label}
+      subtitle={app === null ? 'Not installed' : undefined}
+      isDisabled={isDisabled}
+      leading={
+        app ? (
+          <AppIcon uri={app.iconUri} size={ICON_SIZE} />
+        ) : (
+          <View style={[styles.missingIcon, {backgroundColor: colors.fill}]}>
+            <Icon name="package" size={16} color={colors.textSecondary} />
+          </View>
+        )
+      }
+      trailing={
+        <IconButton
+          icon="x"
+          label={`Remove ${label}`}
+          color={colors.textSecondary}
+          onPress={() => onRemove(label)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  missingIcon: {
+    width: ICON_SIZE,
+    height: ICON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.sm,
+  },
+});
