@@ -1,6 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from '../components/useReducedMotion';
 import {GuideScreen} from '../screens/guide/GuideScreen';
+import {HandleScreen} from '../screens/handle/HandleScreen';
+import {ProScreen} from '../screens/pro/ProScreen';
 import {LayoutEditorScreen} from '../screens/layoutEditor/LayoutEditorScreen';
 import {ProfileEditorScreen} from '../screens/profiles/editor/ProfileEditorScreen';
 import type {StackParamList} from '../screens/routes';
@@ -32,6 +34,8 @@ export function StackNavigator() {
       <Stack.Screen name="ProfileEditor" getComponent={() => ProfileEditorScreen} />
       <Stack.Screen name="SetupCheck" getComponent={() => SetupCheckScreen} />
       <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+      <Stack.Screen name="Handle" getComponent={() => HandleScreen} />
+      <Stack.Screen name="Pro" getComponent={() => ProScreen} />
     </Stack.Navigator>
   );
 }

@@ -39,6 +39,10 @@ export function useLaunchTargets(): void {
       navigation.navigate('LayoutEditor', undefined, {pop: true});
       return;
     }
+    if (target === 'pro') {
+      navigation.navigate('Pro', {}, {pop: true});
+      return;
+    }
     if (target === 'scanner') {
       navigation.navigate('Scanner', {launchId: createId()}, {pop: true});
       return;

@@ -23,6 +23,9 @@ export type StackParamList = {
   ProfileEditor: {profileId?: string; isAddingSchedule?: boolean};
   SetupCheck: undefined;
   Guide: undefined;
+  Handle: undefined;
+  /** `themeId` is the locked theme to feature. */
+  Pro: {themeId?: string};
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -1,7 +1,9 @@
 import type {Device} from '../device/Device';
 import {combineUnsubscribes} from './combineUnsubscribes';
 import {startDeviceSync} from './deviceSync';
+import {startGameHiding} from './handle/gameHiding';
 import {startPanelServiceSync} from './panelService';
+import {startProVerification} from './pro/proPurchase';
 import {startRecorderSync} from './recorder/recorderSync';
 import {startAutomationSync} from './profiles/syncAutomation';
 import {startDndTracking} from './ringerAndDnd';
@@ -11,6 +13,8 @@ import {startThemeImageCleanup} from './themes/themeImages';
 const BACKGROUND_SERVICES = [
   startDeviceSync,
   startPanelServiceSync,
+  startGameHiding,
+  startProVerification,
   startDndTracking,
   startRecorderSync,
   startAutomationSync,

@@ -40,6 +40,10 @@ export async function startPhone({isReady = false, settings, data, setUp, ...opt
     const {dataStore} = createRuntime(phone.device);
     dataStore.commit({settings: {...dataStore.getState().settings, ...settings}, ...data});
   }
+  if (settings?.isPro) {
+    // The check at launch would end a Pro that Play does not list.
+    phone.billing.setOwnership('owned');
+  }
   await setUp?.(phone);
 
   let device = phone.device;

@@ -1,10 +1,14 @@
 import {RowGroup} from '../../components/RowGroup';
 import {useData} from '../../services/hooks';
+import {AdSlot} from '../ads/AdSlot';
+import {HOUSE_ADS} from '../ads/HouseBanner';
 import {GuideLink} from '../guide/GuideLink';
 import {TabScreen} from '../shared/TabScreen';
 import {DamagedDataNotice} from './DamagedDataNotice';
 import {FirstLaunchCard} from './FirstLaunchCard';
+import {HandleRow} from './HandleRow';
 import {LayoutRow} from './LayoutRow';
+import {ProRow} from './ProRow';
 import {SetupCheckRow} from './SetupCheckRow';
 import {StatusCard} from './StatusCard';
 import {ThemeRow} from './ThemeRow';
@@ -16,16 +20,18 @@ export function HomeScreen() {
   const isFirstLaunch = !hasCompletedSetup && service.status === 'off';
 
   return (
-    <TabScreen title="Sidelight">
+    <TabScreen title="Sidelight" footer={<AdSlot ads={HOUSE_ADS} />}>
       <DamagedDataNotice />
       {isFirstLaunch ? <FirstLaunchCard service={service} /> : <StatusCard service={service} />}
       {service.status === 'stopped' && <GuideLink />}
       <RowGroup title="Make it yours">
         <ThemeRow />
         <LayoutRow />
+        <HandleRow />
       </RowGroup>
       <RowGroup>
         <SetupCheckRow />
+        <ProRow />
       </RowGroup>
     </TabScreen>
   );

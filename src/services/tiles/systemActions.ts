@@ -13,7 +13,10 @@ export interface SystemActionStatus extends TileStatus {
   fault: ServiceFault | null;
 }
 
-function findServiceFault({systemActions, permissions}: DeviceSnapshot): ServiceFault | null {
+export function findServiceFault({
+  systemActions,
+  permissions,
+}: DeviceSnapshot): ServiceFault | null {
   if (systemActions?.isBlockedByPolicy) {
     return 'blockedByPolicy';
   }
