@@ -57,7 +57,7 @@ export const scenes = [
   createScene('gallery-no-match', page => searchGallery(page, 'zzz')),
   createScene('app-picker', async page => {
     await pressButton(page, 'Add tile');
-    await pressButton(page, 'All apps');
+    await pressButton(page, 'Choose an app');
   }),
   createScene('empty', undefined, () => {
     const {dataStore} = window.sidelight.runtime;

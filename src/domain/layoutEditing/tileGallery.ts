@@ -19,6 +19,10 @@ export interface TileSection {
   tiles: TilePlacement[];
 }
 
+function moveToEnd<Item>(items: readonly Item[], isMoved: (item: Item) => boolean): Item[] {
+  return [...items.filter(item => !isMoved(item)), ...items.filter(isMoved)];
+}
+
 function searchCatalog(query: string): TileSection[] {
   return CATALOG_SECTIONS.map(({title, kinds}) => {
     const entries = TILE_KEYS.filter(key => kinds.includes(TILE_CATALOG[key].kind)).map(key => {
@@ -29,20 +33,19 @@ function searchCatalog(query: string): TileSection[] {
   });
 }
 
-/** The sections that have a match for `query`. In each, the tiles that `layout` lacks come first. */
+/** The sections that match `query`. Tiles and sections that `layout` already has come last. */
 export function listGallerySections(
   layout: Layout,
   apps: readonly {packageName: string; searchKey: string}[],
   query: string,
 ): TileSection[] {
   const addedIds = new Set(layout.tiles.map(tile => tile.id));
+  const isAdded = (tile: TilePlacement) => addedIds.has(tile.id);
   const appTiles = filterBySearch(apps, query)
     .slice(0, MAX_APP_COUNT)
     .map(({packageName}) => createTile('app', {packageName}));
-  return [...searchCatalog(query), {title: 'Apps', tiles: appTiles}]
+  const sections = [...searchCatalog(query), {title: 'Apps', tiles: appTiles}]
     .filter(({tiles}) => tiles.length > 0)
-    .map(({title, tiles}) => ({
-      title,
-      tiles: tiles.sort((a, b) => Number(addedIds.has(a.id)) - Number(addedIds.has(b.id))),
-    }));
+    .map(({title, tiles}) => ({title, tiles: moveToEnd(tiles, isAdded)}));
+  return moveToEnd(sections, ({tiles}) => tiles.every(isAdded));
 }

@@ -65,7 +65,7 @@ export function TileToolbar({editor, onAddTile, onEditOpening}: TileToolbarProps
           icon="check"
           label={`Done with ${name}`}
           variant="tonal"
-          onPress={() => editor.toggleSelection(null)}
+          onPress={() => editor.selectTile(null)}
         />
       </View>
     </View>

@@ -58,6 +58,6 @@ export function getTileControlProps(editor: LayoutEditor, tile: TilePlacement, p
     'aria-selected': editor.selectedTile?.id === tile.id,
     accessibilityActions: actions.map(({name, label}) => ({name, label})),
     onAccessibilityAction: runAction,
-    onPress: () => editor.toggleSelection(tile.id),
+    onPress: () => editor.selectTile(tile.id),
   };
 }

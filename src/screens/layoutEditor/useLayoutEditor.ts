@@ -14,8 +14,8 @@ export interface LayoutEditor extends EditableDraft {
   pageCount: number;
   pageIndex: number;
   setPageIndex(pageIndex: number): void;
-  /** Selects the tile, or deselects it when it is selected. Null clears the selection. */
-  toggleSelection(tileId: string | null): void;
+  /** Null clears the selection. */
+  selectTile(tileId: string | null): void;
   /** Records `layout`, selects the tile and turns to its page. */
   editTile(tileId: string, layout: Layout): void;
   getTileName(tile: TilePlacement): string;
@@ -37,7 +37,7 @@ export function useLayoutEditor(): LayoutEditor {
     pageCount,
     pageIndex: Math.min(pageIndex, pageCount - 1),
     setPageIndex,
-    toggleSelection: tileId => setSelectedTileId(current => (current === tileId ? null : tileId)),
+    selectTile: setSelectedTileId,
     editTile(tileId, editedLayout) {
       editableDraft.editDraft({layout: editedLayout});
       setSelectedTileId(tileId);

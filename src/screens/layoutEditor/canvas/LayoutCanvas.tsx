@@ -26,9 +26,13 @@ export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
   const mountedPageIndexes = [pageIndex - 1, pageIndex, pageIndex + 1].filter(
     index => index >= 0 && index < pageCount,
   );
+  const tilesById = new Map(tiles.map(tile => [tile.id, tile]));
   const isNewPageNext = isDragging && pageIndex === editor.pageCount - 1;
 
-  function renderTile(tile: TilePlacement) {
+  // The grid gets the draft's tiles, so that a drag only moves their views: reordering the view
+  // under the finger would cancel the touch.
+  function renderTile(draftTile: TilePlacement) {
+    const tile = tilesById.get(draftTile.id) ?? draftTile;
     return (
       mountedPageIndexes.includes(getPageIndex(tile, editor.layout)) && (
         <CanvasTile
@@ -50,14 +54,14 @@ export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
           <Pressable
             aria-hidden
             accessible={false}
-            onPress={() => editor.toggleSelection(null)}
+            onPress={() => editor.selectTile(null)}
             style={StyleSheet.absoluteFill}
           />
           <ScaleToFit onFit={setFit} style={styles.panelArea}>
             <Panel>
               <View onLayout={event => setGridTop(event.nativeEvent.layout.y)}>
                 <PanelGrid
-                  tiles={tiles}
+                  tiles={editor.layout.tiles}
                   pageIndex={pageIndex}
                   pageCount={pageCount}
                   hasFixedHeight

@@ -33,10 +33,7 @@ interface Grip {
   hover: Hover;
 }
 
-/**
- * Tracks the finger on the UI thread. One gesture serves the whole canvas: a tile's own would be
- * canceled when the grid reorders its views.
- */
+/** Tracks the finger on the UI thread, in one gesture for the canvas, which no page turn moves. */
 export function useDragGesture(options: DragGestureOptions) {
   const {fit, gridTop, tiles, corner, onLift, onHover, onRelease} = options;
   const {metrics} = usePanelStyle();

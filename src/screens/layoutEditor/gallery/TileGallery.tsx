@@ -42,6 +42,11 @@ export function TileGallery({editor, onPressTile, onShowAllApps}: TileGalleryPro
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
+        {query === '' && (
+          <RowGroup>
+            <Row icon="grid" title="Choose an app" hasChevron onPress={onShowAllApps} />
+          </RowGroup>
+        )}
         <ActivePanelStyle grid={grid} width={width}>
           {sections.map(section => (
             <GallerySection
@@ -53,11 +58,13 @@ export function TileGallery({editor, onPressTile, onShowAllApps}: TileGalleryPro
           ))}
         </ActivePanelStyle>
         {sections.length === 0 && (
-          <EmptyState icon="search" title="No tiles found" message="Try a different name." />
+          <EmptyState
+            icon="search"
+            title="Nothing found"
+            message="No tile or app has that name."
+            action={{title: 'Choose an app', onPress: onShowAllApps}}
+          />
         )}
-        <RowGroup>
-          <Row icon="grid" title="All apps" hasChevron onPress={onShowAllApps} />
-        </RowGroup>
       </ScrollView>
     </>
   );

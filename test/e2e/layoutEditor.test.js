@@ -1,0 +1,144 @@
+import {
+  getAppWindow,
+  getCenter,
+  getPanel,
+  openPanel,
+  waitForAnimations,
+  waitUntil,
+} from './support/actions.mjs';
+import {VIEWPORTS} from './support/browser.mjs';
+import {
+  getEditorTile,
+  getPageTab,
+  liftTile,
+  openLayoutEditor,
+  pressButton,
+} from './support/layoutEditor.mjs';
+import {setUpPhones} from './support/setUpPhones.mjs';
+
+const openPhone = setUpPhones();
+
+async function openEditor(options) {
+  const page = await openPhone({scenario: 'ready', ...options});
+  await openLayoutEditor(page);
+  return page;
+}
+
+async function releaseAt(page, {x, y}) {
+  await page.mouse.move(x, y, {steps: 40});
+  await waitForAnimations(page);
+  await page.mouse.up();
+  await waitForAnimations(page);
+}
+
+async function dragOnCanvasToFirstCell(page, label) {
+  const {x, y, width, height} = await getEditorTile(page, 'Wi-Fi').boundingBox();
+  await liftTile(page, label);
+  await releaseAt(page, {x: x + width / 4, y: y + height / 2});
+}
+
+async function dragInListToFirstRow(page, label) {
+  await pressButton(page, 'Show as list');
+  await waitForAnimations(page);
+  const row = await getEditorTile(page, label).boundingBox();
+  const grip = {x: row.x + row.width + 24, y: row.y + row.height / 2};
+  const {y} = await getCenter(getEditorTile(page, 'Wi-Fi'));
+  await page.mouse.move(grip.x, grip.y);
+  await page.mouse.down();
+  await waitForAnimations(page);
+  await releaseAt(page, {x: grip.x, y});
+}
+
+/** Holds the lifted tile at the right edge until the canvas shows the page with `pageNumber`. */
+async function holdAtEdge(page, pageNumber) {
+  const {x, y} = await getCenter(getPageTab(page));
+  await page.mouse.move(x, y, {steps: 12});
+  await getAppWindow(page)
+    .getByRole('img', {name: `Page ${pageNumber} of`})
+    .waitFor();
+}
+
+function getPanelTileBox(page, label) {
+  return getPanel(page)
+    .getByRole('button', {name: new RegExp(`^${label},`)})
+    .boundingBox();
+}
+
+test.each([
+  ['on the canvas', dragOnCanvasToFirstCell],
+  ['in the list', dragInListToFirstRow],
+])('the panel shows Bluetooth first and at 2×1 after a drag %s', async (_, dragToFirstSlot) => {
+  const page = await openEditor();
+  await dragToFirstSlot(page, 'Bluetooth');
+  await page.getByRole('radiogroup', {name: 'Size of Bluetooth'}).getByText('2×1').click();
+  await pressButton(page, 'Save');
+  await openPanel(page);
+
+  const bluetooth = await getPanelTileBox(page, 'Bluetooth');
+  const wifi = await getPanelTileBox(page, 'Wi-Fi');
+  expect(bluetooth).toEqual({...wifi, x: expect.any(Number)});
+  expect(bluetooth.x).toBeLessThan(wifi.x);
+});
+
+test.each(['small', 'landscape'])('a drop hits its cell on a %s screen', async viewportName => {
+  const page = await openEditor({viewport: VIEWPORTS[viewportName]});
+  const target = await getCenter(getEditorTile(page, 'Sound'));
+  await liftTile(page, 'Camera');
+  await releaseAt(page, target);
+
+  await waitUntil(async () => {
+    const {x, y} = await getCenter(getEditorTile(page, 'Camera'));
+    expect(Math.hypot(x - target.x, y - target.y)).toBeLessThan(1);
+  });
+});
+
+test('the other tiles move aside before the drop', async () => {
+  const page = await openEditor();
+  const origin = await getCenter(getEditorTile(page, 'Bluetooth'));
+  const target = await getCenter(getEditorTile(page, 'Sound'));
+  await liftTile(page, 'Bluetooth');
+  await page.mouse.move(target.x, target.y, {steps: 12});
+
+  await waitUntil(async () => {
+    expect((await getCenter(getEditorTile(page, 'Sound'))).x).toBeCloseTo(origin.x, 0);
+  });
+});
+
+test('holding a tile at the edge turns past the last page to a new one', async () => {
+  const page = await openEditor();
+  const center = await getCenter(getEditorTile(page, 'Brightness'));
+  await liftTile(page, 'Camera');
+  await holdAtEdge(page, 3);
+  await releaseAt(page, center);
+
+  await waitUntil(async () => {
+    const tile = getEditorTile(page, 'Camera');
+    expect(await tile.getAttribute('aria-label')).toBe('Camera, 1×1, page 3');
+    expect((await getCenter(tile)).x).toBeLessThan(center.x);
+    expect((await getCenter(tile)).x).toBeGreaterThan(0);
+  });
+});
+
+test('the canvas opens on the page of the tile that the list edited', async () => {
+  const page = await openEditor();
+  await pressButton(page, 'Show as list');
+  await getEditorTile(page, 'Calendar').click();
+  await page.getByRole('radio', {name: '2×1'}).click();
+  await pressButton(page, 'Show as grid');
+
+  await waitUntil(async () => {
+    const {x} = await getCenter(getEditorTile(page, 'Calendar'));
+    expect(x).toBeLessThan(VIEWPORTS.phone.width / 2);
+  });
+});
+
+test('the app picker mounts only a window of 1,000 apps', async () => {
+  const page = await openPhone({scenario: 'ready'});
+  await page.evaluate(() => window.sidelight.phone.apps.installMany(1000));
+  await openLayoutEditor(page);
+  await pressButton(page, 'Add tile');
+  await pressButton(page, 'Choose an app');
+  await page.getByRole('radio', {name: 'App 0001'}).waitFor();
+
+  expect(await page.getByRole('radio', {name: /^App \d/}).count()).toBeLessThan(60);
+});
