@@ -31,10 +31,31 @@ export async function setRingMode(runtime: Runtime, ringMode: RingMode) {
   return result;
 }
 
+/** A predicted "off" clears `ringModeBeforeSilent`, so it is stored again when DND stays on. */
+async function writeTrackedDnd(runtime: Runtime, isOn: boolean) {
+  const {ringModeBeforeSilent} = runtime.dataStore.getState().settings;
+  try {
+    return await writeDnd(runtime, isOn);
+  } finally {
+    if (ringModeBeforeSilent !== null && runtime.deviceStore.getState().dnd?.isOn) {
+      ignoreFailure(storeRingModeBeforeSilent(runtime, ringModeBeforeSilent));
+    }
+  }
+}
+
+/** Silent with DND off is out of reach where the two are coupled. The phone then stays silent. */
+export async function turnDndOffKeepingSilent(runtime: Runtime): Promise<void> {
+  await writeTrackedDnd(runtime, false);
+  await runtime.mirrors.audio.refresh();
+  if (runtime.deviceStore.getState().audio?.ringMode !== 'silent') {
+    await setRingMode(runtime, 'silent');
+  }
+}
+
 /** Resolves as `writeDnd` does. */
 export async function setDnd(runtime: Runtime, isOn: boolean) {
   const {ringModeBeforeSilent} = runtime.dataStore.getState().settings;
-  const result = await writeDnd(runtime, isOn);
+  const result = await writeTrackedDnd(runtime, isOn);
   if (isOn || !result?.isOn || ringModeBeforeSilent === null) {
     return result;
   }

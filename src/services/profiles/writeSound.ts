@@ -3,8 +3,7 @@ import type {DeviceErrorCode} from '../../device/DeviceError';
 import type {Outcome, SettingResult} from '../../domain/profiles/applyReport';
 import type {SettingValues} from '../../domain/profiles/settingValues';
 import type {RingMode} from '../../domain/sound';
-import {writeDnd} from '../deviceWrites';
-import {setDnd, setRingMode} from '../ringerAndDnd';
+import {setDnd, setRingMode, turnDndOffKeepingSilent} from '../ringerAndDnd';
 import type {Runtime} from '../runtime';
 import {attemptWrite, getFailureOutcome, readState, type WriteMode} from './deviceAttempts';
 
@@ -39,15 +38,6 @@ async function readSound({mirrors}: Runtime): Promise<SoundState> {
 /** The DND state that `dnd: leave` must keep. DND that came with our silent mode ends with it. */
 function getDndToKeep({dataStore}: Runtime, before: SoundState): boolean | undefined {
   return dataStore.getState().settings.ringModeBeforeSilent === null ? before.isDndOn : undefined;
-}
-
-/** Silent with DND off is out of reach on a coupled phone. Staying silent is the safer half. */
-async function turnDndOffKeepingSilent(runtime: Runtime): Promise<void> {
-  await writeDnd(runtime, false);
-  const audio = await readState(runtime.mirrors.audio);
-  if (audio?.ringMode !== 'silent') {
-    await setRingMode(runtime, 'silent');
-  }
 }
 
 async function performWrites(
