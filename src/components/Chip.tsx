@@ -44,7 +44,7 @@ export function Chip({
     >
       <View style={[styles.pill, isDisabled && styles.disabled, {backgroundColor}]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.title}>
+        <Text variant="label" color={color} numberOfLines={2} style={styles.title}>
           {title}
         </Text>
       </View>
