@@ -100,7 +100,12 @@ describe('permissions', () => {
   });
 
   test.each([
-    ['WAKE_LOCK is in the release but not allowed', MANIFEST_PATH, /.*WAKE_LOCK.*/, ''],
+    [
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS is in the release but not allowed',
+      MANIFEST_PATH,
+      /.*BROADCAST_CLOSE_SYSTEM_DIALOGS.*/,
+      '',
+    ],
     ['CAMERA is allowed but not in the release', MANIFEST_PATH, /.*permission\.CAMERA.*/, ''],
     [
       'FOREGROUND_SERVICE_CAMERA is needed but not in the release',

@@ -37,12 +37,12 @@
     <!-- QR scanner, schedules and Pro -->
     <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
     <uses-permission android:name="com.android.vending.BILLING" />
 
     <!-- Merged in by libraries, for features of theirs that the app does not use. -->
     <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
-    <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove" />
 
     <!-- The permissions above imply these features, which would hide the app on Play from phones without them. -->
     <uses-feature android:name="android.hardware.bluetooth" android:required="false" />
