@@ -20,9 +20,9 @@ function compare(label, kotlinNames, javaScriptNames) {
 /** Compares the names that cross the boundary as plain strings, which no compiler checks. */
 export function findNameMismatches(project) {
   const notificationTypes = project['src/device/Notifications.ts'];
-  const tapActivities = findCaptures(
+  const launchedActivities = findCaptures(
     project['src/native/toNotifeeNotification.ts'],
-    /TAP_ACTIVITY = 'app\.sidelight([\w.]+)'/g,
+    /_ACTIVITY = 'app\.sidelight([\w.]+)'/g,
   );
   const headlessTypes = findTypeLiterals(project['src/device/HeadlessEvent.ts'], 'HeadlessEvent');
   const headlessCallerStrings = getFiles(project, KOTLIN_DIRECTORY)
@@ -49,7 +49,7 @@ export function findNameMismatches(project) {
       findInKotlin(project, 'notifications/NotificationId.kt', /\("([\w-]+)"\)/g),
     ).map(id => `Notification ${id} has no channel`),
     ...subtract(headlessTypes, headlessCallerStrings).map(type => `Event ${type} is never sent`),
-    ...subtract(tapActivities, findCaptures(project[MANIFEST_PATH], /name="([\w.]+)"/g)).map(
+    ...subtract(launchedActivities, findCaptures(project[MANIFEST_PATH], /name="([\w.]+)"/g)).map(
       name => `Notifications start the undeclared ${name}`,
     ),
   ];

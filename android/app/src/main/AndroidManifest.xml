@@ -82,7 +82,7 @@
             </intent-filter>
         </activity>
 
-        <!-- Without a task affinity, these two leave the app's own task in the background. -->
+        <!-- Without a task affinity, these three leave the app's own task in the background. -->
         <activity
             android:name=".overlay.OpenPanelActivity"
             android:excludeFromRecents="true"
@@ -92,6 +92,13 @@
 
         <activity
             android:name=".notifications.NotificationTapActivity"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:taskAffinity=""
+            android:theme="@style/InvisibleTheme" />
+
+        <activity
+            android:name=".recorder.StopRecordingActivity"
             android:excludeFromRecents="true"
             android:exported="false"
             android:taskAffinity=""
