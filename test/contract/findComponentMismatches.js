@@ -18,7 +18,9 @@ const MANIFEST_ELEMENTS = {
 function listClasses(project) {
   return getFiles(project, KOTLIN_DIRECTORY).flatMap(({text}) => {
     const subpackage = /^package app\.sidelight(\S*)/m.exec(text)[1];
-    const matches = text.matchAll(/^(?:internal )?(abstract )?class (\w+) :\s+(\w+)\(/gm);
+    const matches = text.matchAll(
+      /^(?:internal )?(abstract )?class (\w+)(?:\(.*\))? :\s+(\w+)\(/gm,
+    );
     return [...matches].map(([, abstract, name, superclass]) => ({
       name,
       manifestName: `${subpackage}.${name}`,

@@ -145,7 +145,7 @@
             android:excludeFromRecents="true"
             android:exported="false"
             android:taskAffinity="app.sidelight.recorder"
-            android:theme="@style/CaptureConsentTheme" />
+            android:theme="@style/InvisibleTheme" />
 
         <service
             android:name=".recorder.RecorderService"

@@ -19,9 +19,12 @@
         <item name="android:windowLightNavigationBar" tools:targetApi="27">@bool/is_light_theme</item>
     </style>
 
-    <!-- For an Activity that finishes in onCreate. -->
+    <!-- For an Activity that draws nothing, not even the system bars. -->
     <style name="InvisibleTheme" parent="@android:style/Theme.Translucent.NoTitleBar">
         <item name="android:windowAnimationStyle">@null</item>
         <item name="android:windowDisablePreview">true</item>
+        <item name="android:windowDrawsSystemBarBackgrounds">true</item>
+        <item name="android:statusBarColor">@android:color/transparent</item>
+        <item name="android:navigationBarColor">@android:color/transparent</item>
     </style>
 </resources>
