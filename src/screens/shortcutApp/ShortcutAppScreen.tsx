@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
-import {useSnackbar} from '../../components/useSnackbar';
 import {TILE_CATALOG} from '../../domain/tileCatalog';
 import {useData, useRuntime} from '../../services/hooks';
 import {setShortcutApp, startShortcut} from '../../services/tiles/shortcuts';
@@ -10,6 +9,7 @@ import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {AppPicker} from '../appPicker/AppPicker';
 import type {ScreenProps} from '../routes';
 import {StackScreen} from '../shared/StackScreen';
+import {useDeviceAction} from '../shared/useDeviceAction';
 import {usePanelFlowScreen} from '../shared/usePanelFlowScreen';
 import {useSaveAction} from '../shared/useSaveAction';
 
@@ -18,7 +18,7 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
   const {shortcutKey, launchId} = route.params;
   const runtime = useRuntime();
   const save = useSaveAction();
-  const showSnackbar = useSnackbar();
+  const runAction = useDeviceAction();
   const chosenName = useData(({settings}) => settings.shortcutApps[shortcutKey]);
   const isChosenAppMissing = useInstalledApp(chosenName) === null;
   const {label} = TILE_CATALOG[shortcutKey];
@@ -28,14 +28,13 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
     if (!save(() => setShortcutApp(runtime, shortcutKey, packageName))) {
       return;
     }
-    if (await startShortcut(runtime, shortcutKey).catch(() => false)) {
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    } else if (packageName === null) {
-      showSnackbar({text: `This phone has no default app for ${label}. Choose one.`});
-    } else {
-      showSnackbar({text: "Couldn't open that app. Try again, or choose another."});
+    const failureText =
+      packageName === null
+        ? `This phone has no default app for ${label}. Choose one.`
+        : "Couldn't open that app. Try again, or choose another.";
+    const hasStarted = await runAction(startShortcut(runtime, shortcutKey), failureText);
+    if (hasStarted && navigation.isFocused()) {
+      navigation.goBack();
     }
   }
 

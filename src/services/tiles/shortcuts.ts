@@ -21,13 +21,11 @@ async function isHandled(activityStart: Promise<void>): Promise<boolean> {
 }
 
 /** Starts the app that the user chose for `key`, or else the phone's default. */
-export function startShortcut({device, dataStore}: Runtime, key: ShortcutKey): Promise<boolean> {
+export function startShortcut({device, dataStore}: Runtime, key: ShortcutKey): Promise<void> {
   const packageName = dataStore.getState().settings.shortcutApps[key];
-  return isHandled(
-    packageName === undefined
-      ? device.intents.startActivity(SHORTCUT_INTENTS[key])
-      : device.apps.launchApp(packageName),
-  );
+  return packageName === undefined
+    ? device.intents.startActivity(SHORTCUT_INTENTS[key])
+    : device.apps.launchApp(packageName);
 }
 
 /** A null `packageName` returns the shortcut to the phone's default. */
@@ -47,8 +45,9 @@ export function openShortcutPicker(runtime: Runtime, key: ShortcutKey): Promise<
 
 export function pressShortcut(runtime: Runtime, key: ShortcutKey): Promise<Notice | void> {
   return reportTileFailure(runtime, key, async () => {
-    const hasStarted = await startShortcut(runtime, key);
-    return hasStarted ? leavePanel(runtime, Promise.resolve()) : openShortcutPicker(runtime, key);
+    if (!(await isHandled(leavePanel(runtime, startShortcut(runtime, key))))) {
+      await openShortcutPicker(runtime, key);
+    }
   });
 }
 

@@ -47,6 +47,7 @@ export function OptionButton({option, isSelected, onPress}: OptionButtonProps) {
       onPress={select}
       style={[
         styles.button,
+        icon && styles.tall,
         getControlStyle(style, isSelected),
         {borderRadius: Math.min(controlRadius, MAX_RADIUS)},
       ]}
@@ -70,8 +71,9 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
-    paddingVertical: 10,
+    gap: 3,
+    padding: 4,
   },
+  tall: {minHeight: 58},
   caption: {textAlign: 'center', fontWeight: '400', letterSpacing: -0.1},
 });

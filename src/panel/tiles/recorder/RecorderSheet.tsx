@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import {
   COUNTDOWN_OPTIONS_SEC,
   RECORDER_AUDIO_OPTIONS,
@@ -29,6 +30,7 @@ export function RecorderSheet() {
   const runtime = useRuntime();
   const {report} = usePanelActions();
   const config = useRecorderConfig();
+  const isShortWindow = useIsShortWindow();
   const isStarting = useRef(false);
   const audioOptions = RECORDER_AUDIO_OPTIONS.map(value => {
     const {text, icon, summary} = AUDIO_OPTIONS[value];
@@ -49,7 +51,7 @@ export function RecorderSheet() {
 
   return (
     <PanelSheet title={TILE_CATALOG.recorder.label}>
-      <View style={styles.groups}>
+      <View style={isShortWindow ? styles.denseGroups : styles.groups}>
         <OptionGroup
           label="Audio"
           options={audioOptions}
@@ -74,4 +76,7 @@ export function RecorderSheet() {
   );
 }
 
-const styles = StyleSheet.create({groups: {gap: 14, marginBottom: 20}});
+const styles = StyleSheet.create({
+  groups: {gap: 14, marginBottom: 20},
+  denseGroups: {gap: 6, marginBottom: 12},
+});

@@ -5,9 +5,10 @@ import {stopRecording} from '../../../services/recorder/recorderActions';
 import {usePanelActions} from '../../usePanelActions';
 import {useTickingEpochMs} from '../../useTickingEpochMs';
 import {ButtonTile} from '../ButtonTile';
-import {useTileStatus} from '../shortcut/useTileStatus';
+import {useTileStatus} from '../useTileStatus';
 import {AUDIO_OPTIONS} from './audioOptions';
 import {RecorderSheet} from './RecorderSheet';
+import {StopGlyph} from './StopGlyph';
 import {useRecorderConfig} from './useRecorderConfig';
 
 export function RecorderTile({size}: {size: TileSize}) {
@@ -50,8 +51,9 @@ export function RecorderTile({size}: {size: TileSize}) {
   const statusText = startedAtEpochMs === null ? '' : formatDuration(nowEpochMs - startedAtEpochMs);
   return (
     <ButtonTile
-      status={{...status, icon: 'square', isActive: true, statusText}}
+      status={{...status, isActive: true, statusText}}
       size={size}
+      renderIcon={shapeSize => <StopGlyph shapeSize={shapeSize} />}
       label={size === '2x2' ? 'Stop recording' : 'Stop'}
       onPress={stop}
     />

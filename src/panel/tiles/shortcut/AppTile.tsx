@@ -6,7 +6,7 @@ import type {Badge} from '../../parts/TileBadge';
 import {usePanelActions} from '../../usePanelActions';
 import {ButtonTile} from '../ButtonTile';
 import {AppTileIcon} from './AppTileIcon';
-import {useTileStatus} from './useTileStatus';
+import {useTileStatus} from '../useTileStatus';
 
 const NOT_INSTALLED_BADGE: Badge = {icon: 'slash', text: 'Not installed'};
 

@@ -3,7 +3,7 @@ import {usePanelStyle} from '../../PanelStyleContext';
 import {SHAPE_RADIUS_RATIOS} from '../../parts/IconShape';
 
 /** Android masks an icon in the launcher's shape, so it sits inside the theme's shape. */
-const ICON_SCALE = 0.66;
+const ICON_SCALE = 0.74;
 
 export function AppTileIcon({uri, shapeSize}: {uri: string; shapeSize: number}) {
   const {tileShape} = usePanelStyle().theme;

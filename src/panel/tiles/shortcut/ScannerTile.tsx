@@ -3,7 +3,7 @@ import {useRuntime} from '../../../services/hooks';
 import {openApp} from '../../../services/leavePanel';
 import {usePanelActions} from '../../usePanelActions';
 import {ButtonTile} from '../ButtonTile';
-import {useTileStatus} from './useTileStatus';
+import {useTileStatus} from '../useTileStatus';
 
 /** It never shows a lock: without the camera, the scanner still reads a picture. */
 export function ScannerTile({size}: {size: TileSize}) {

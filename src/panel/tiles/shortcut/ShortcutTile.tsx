@@ -5,7 +5,7 @@ import {openShortcutPicker, pressShortcut} from '../../../services/tiles/shortcu
 import {useInstalledApp} from '../../../services/useInstalledApp';
 import {usePanelActions} from '../../usePanelActions';
 import {ButtonTile} from '../ButtonTile';
-import {useTileStatus} from './useTileStatus';
+import {useTileStatus} from '../useTileStatus';
 
 /** A card also names the app that the user chose for the shortcut. */
 export function ShortcutTile({tileKey, size}: {tileKey: ShortcutKey; size: TileSize}) {
