@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
+import {StyleSheet, View} from 'react-native';
 import {useDeviceState} from '../../services/hooks';
 import {isAppShowing} from '../../store/deviceStore';
 import {DARK_COLORS} from '../../theme/colors';
@@ -9,6 +8,7 @@ import {useColors} from '../../theme/ColorsContext';
 import {RADIUS} from '../../theme/dimensions';
 import {useRequestPermission} from '../permission/useRequestPermission';
 import {useActivityViews} from '../shared/ActivityViewsContext';
+import {CameraMessage} from './CameraMessage';
 import {useCameraAccess} from './useCameraAccess';
 import {ViewfinderGuide} from './ViewfinderGuide';
 
@@ -44,47 +44,44 @@ export function QrViewfinder({hint, isPaused = false, onCode}: QrViewfinderProps
           onError={() => isActive && setHasFailed(true)}
           style={StyleSheet.absoluteFill}
         />
-        <ViewfinderGuide hint={hint} />
+        {!isPaused && <ViewfinderGuide hint={hint} />}
       </View>
     );
   }
 
   return (
     <View style={[styles.frame, {backgroundColor: colors.surface}]}>
-      <ScrollView contentContainerStyle={styles.message}>
-        {access === 'noCamera' && (
-          <EmptyState
-            icon="camera-off"
-            title="No camera found"
-            message="You can still scan a QR code from a picture."
-          />
-        )}
-        {access === 'denied' && (
-          <EmptyState
-            icon="lock"
-            title="Camera access is off"
-            message="Sidelight needs the camera to read a QR code in front of you."
-            action={{
-              title: 'Allow camera',
-              variant: 'filled',
-              onPress: () => requestPermission('camera'),
-            }}
-          />
-        )}
-        {access === 'granted' && (
-          <EmptyState
-            icon="alert-triangle"
-            title="The camera isn't available"
-            message="Another app may be using it."
-            action={{title: 'Try again', variant: 'filled', onPress: () => setHasFailed(false)}}
-          />
-        )}
-      </ScrollView>
+      {access === 'noCamera' && (
+        <CameraMessage
+          icon="camera-off"
+          title="No camera found"
+          message="You can still scan a QR code from a picture."
+        />
+      )}
+      {access === 'denied' && (
+        <CameraMessage
+          icon="lock"
+          title="Camera access is off"
+          message="Sidelight needs the camera to read a QR code in front of you."
+          action={{
+            title: 'Allow camera',
+            variant: 'filled',
+            onPress: () => requestPermission('camera'),
+          }}
+        />
+      )}
+      {access === 'granted' && (
+        <CameraMessage
+          icon="alert-triangle"
+          title="The camera isn't available"
+          message="Another app may be using it."
+          action={{title: 'Try again', variant: 'filled', onPress: () => setHasFailed(false)}}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {flex: 1, overflow: 'hidden', borderRadius: RADIUS.sheet},
-  message: {flexGrow: 1},
 });

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useHaptics} from '../../components/useHaptics';
 import {GUTTER, SPACING} from '../../theme/dimensions';
@@ -7,15 +7,31 @@ import {QrViewfinder} from './QrViewfinder';
 import {ScanPictureButton} from './ScanPictureButton';
 import {ScanResultSheet} from './ScanResultSheet';
 
+/** A code that is still in view would otherwise reopen its result before the user can leave. */
+const RESCAN_DELAY_MS = 2_000;
+
 export function Scanner() {
   const performHaptic = useHaptics();
   // A picture can hold several codes, which show one after another.
   const [texts, setTexts] = useState<string[]>([]);
   const [text, ...laterTexts] = texts;
+  const lastClosed = useRef({text, epochMs: 0});
 
   function showCodes(scannedTexts: string[]) {
     performHaptic('toggle');
     setTexts(scannedTexts);
+  }
+
+  function handleCameraCode(scannedText: string) {
+    const {text: closedText, epochMs} = lastClosed.current;
+    if (scannedText !== closedText || Date.now() - epochMs >= RESCAN_DELAY_MS) {
+      showCodes([scannedText]);
+    }
+  }
+
+  function closeResult() {
+    lastClosed.current = {text, epochMs: Date.now()};
+    setTexts(laterTexts);
   }
 
   return (
@@ -28,7 +44,7 @@ export function Scanner() {
         <QrViewfinder
           hint="Point the camera at a QR code"
           isPaused={text !== undefined}
-          onCode={scannedText => showCodes([scannedText])}
+          onCode={handleCameraCode}
         />
       </View>
       {text !== undefined && (
@@ -36,7 +52,7 @@ export function Scanner() {
           key={laterTexts.length}
           text={text}
           closeTitle={laterTexts.length > 0 ? 'Next code in the picture' : 'Scan again'}
-          onClose={() => setTexts(laterTexts)}
+          onClose={closeResult}
         />
       )}
     </StackScreen>
