@@ -4,9 +4,12 @@ import {GuideScreen} from '../screens/guide/GuideScreen';
 import {HandleScreen} from '../screens/handle/HandleScreen';
 import {ProScreen} from '../screens/pro/ProScreen';
 import {LayoutEditorScreen} from '../screens/layoutEditor/LayoutEditorScreen';
+import {LicensesScreen} from '../screens/licenses/LicensesScreen';
+import {PrivacyScreen} from '../screens/privacy/PrivacyScreen';
 import {ProfileEditorScreen} from '../screens/profiles/editor/ProfileEditorScreen';
 import type {StackParamList} from '../screens/routes';
 import {ScannerScreen} from '../screens/scanner/ScannerScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SetupCheckScreen} from '../screens/setupCheck/SetupCheckScreen';
 import {ShortcutAppScreen} from '../screens/shortcutApp/ShortcutAppScreen';
 import {ThemeEditorScreen} from '../screens/themeEditor/ThemeEditorScreen';
@@ -36,6 +39,9 @@ export function StackNavigator() {
       <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
       <Stack.Screen name="Handle" getComponent={() => HandleScreen} />
       <Stack.Screen name="Pro" getComponent={() => ProScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
     </Stack.Navigator>
   );
 }

@@ -43,6 +43,10 @@ export function useLaunchTargets(): void {
       navigation.navigate('Pro', {}, {pop: true});
       return;
     }
+    if (target === 'settings') {
+      navigation.navigate('Settings', undefined, {pop: true});
+      return;
+    }
     if (target === 'scanner') {
       navigation.navigate('Scanner', {launchId: createId()}, {pop: true});
       return;

@@ -23,6 +23,9 @@ export type StackParamList = {
   ProfileEditor: {profileId?: string; isAddingSchedule?: boolean};
   SetupCheck: undefined;
   Guide: undefined;
+  Settings: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
   Handle: undefined;
   /** `themeId` is the locked theme to feature. */
   Pro: {themeId?: string};

@@ -2,6 +2,7 @@ import type {Device} from '../device/Device';
 import {combineUnsubscribes} from './combineUnsubscribes';
 import {startDeviceSync} from './deviceSync';
 import {startGameHiding} from './handle/gameHiding';
+import {startWidgetSync} from './homeWidgets/widgetSync';
 import {startPanelServiceSync} from './panelService';
 import {startProVerification} from './pro/proPurchase';
 import {startRecorderSync} from './recorder/recorderSync';
@@ -16,6 +17,7 @@ const BACKGROUND_SERVICES = [
   startGameHiding,
   startProVerification,
   startDndTracking,
+  startWidgetSync,
   startRecorderSync,
   startAutomationSync,
   startThemeImageCleanup,

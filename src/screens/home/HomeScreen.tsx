@@ -9,6 +9,7 @@ import {FirstLaunchCard} from './FirstLaunchCard';
 import {HandleRow} from './HandleRow';
 import {LayoutRow} from './LayoutRow';
 import {ProRow} from './ProRow';
+import {SettingsButton} from './SettingsButton';
 import {SetupCheckRow} from './SetupCheckRow';
 import {StatusCard} from './StatusCard';
 import {ThemeRow} from './ThemeRow';
@@ -20,7 +21,7 @@ export function HomeScreen() {
   const isFirstLaunch = !hasCompletedSetup && service.status === 'off';
 
   return (
-    <TabScreen title="Sidelight" footer={<AdSlot ads={HOUSE_ADS} />}>
+    <TabScreen title="Sidelight" actions={<SettingsButton />} footer={<AdSlot ads={HOUSE_ADS} />}>
       <DamagedDataNotice />
       {isFirstLaunch ? <FirstLaunchCard service={service} /> : <StatusCard service={service} />}
       {service.status === 'stopped' && <GuideLink />}

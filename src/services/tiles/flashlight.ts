@@ -4,7 +4,10 @@ import type {Notice} from '../notice';
 import type {Runtime} from '../runtime';
 import {describeIgnoredWrite} from './runTileAction';
 
-const CAMERA_BUSY_NOTICE: Notice = {message: 'Another app is using the camera and its flash.'};
+const CAMERA_BUSY_NOTICE: Notice = {
+  message: 'Another app is using the camera and its flash.',
+  shortMessage: 'Camera in use',
+};
 
 async function switchTorch(
   runtime: Runtime,

@@ -14,11 +14,14 @@ function describeFailure(key: TileKey, code: DeviceErrorCode): Notice {
   const {label} = TILE_CATALOG[key];
   switch (code) {
     case 'unsupported':
-      return {message: `${label} isn't supported on this phone.`};
+      return {message: `${label} isn't supported on this phone.`, shortMessage: 'Not supported'};
     case 'permission':
-      return {message: `Android didn't allow Sidelight to use ${label}.`};
+      return {
+        message: `Android didn't allow Sidelight to use ${label}.`,
+        shortMessage: 'Not allowed',
+      };
     case 'unavailable':
-      return {message: `${label} isn't responding. Try again.`};
+      return {message: `${label} isn't responding. Try again.`, shortMessage: 'No response'};
   }
 }
 
@@ -35,6 +38,7 @@ export function describeIgnoredWrite(runtime: Runtime, key: TileKey): Notice {
   const {label, settingsPage = 'main'} = TILE_CATALOG[key];
   return {
     message: `Your phone didn't accept the change to ${label}.`,
+    shortMessage: 'Phone refused',
     action: createSettingsAction(runtime, settingsPage),
   };
 }

@@ -78,6 +78,7 @@ const dndBehavior: ToggleBehavior = {
     if (result?.isOn === true && !isOn) {
       return {
         message: 'Do Not Disturb was turned on elsewhere. Turn it off in Settings.',
+        shortMessage: 'Set elsewhere',
         action: createSettingsAction(runtime, 'dnd'),
       };
     }
