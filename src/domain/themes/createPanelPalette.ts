@@ -50,10 +50,16 @@ function createTileColor(style: ThemeStyle, stops: Colord[], text: Colord): Colo
     }
     return text.alpha(style === 'neon' ? 0.06 : 0.11);
   }
-  if (style === 'minimal' || stops.every(stop => stop.brightness() > 0.96)) {
+  if (stops.every(stop => stop.brightness() > 0.95)) {
     return text.alpha(0.07);
   }
-  return WHITE.alpha(style === 'glass' || style === 'gradient' ? 0.5 : 0.76);
+  return WHITE.alpha(style === 'pastel' || style === 'cute' ? 0.76 : 0.5);
+}
+
+/** The text color at a low alpha is gray, which looks dirty on a colorful light panel or in neon. */
+function createTrackColor(style: ThemeStyle, accent: Colord, text: Colord): Colord {
+  const isTinted = isLightColor(text) ? style === 'neon' : style !== 'minimal';
+  return isTinted ? accent.alpha(0.16) : text.alpha(0.12);
 }
 
 function createSecondaryText(text: Colord, surfaces: Colord[]): Colord {
@@ -83,9 +89,9 @@ function createDecorations(look: ThemeLook, accent: Colord, text: Colord): Decor
     case 'neon':
       return {
         ...none,
-        panelBorder: accent.alpha(0.6).toRgbString(),
-        tileBorder: accent.alpha(0.36).toRgbString(),
-        glow: accent.alpha(0.55).toRgbString(),
+        panelBorder: accent.alpha(0.85).toRgbString(),
+        tileBorder: accent.alpha(0.55).toRgbString(),
+        glow: accent.alpha(0.7).toRgbString(),
       };
     case 'cute':
       return look.bgType === 'image'
@@ -130,7 +136,7 @@ export function createPanelPalette(
     background: layers.map(({fill}) => fill.alpha(fill.alpha() * opacity).toRgbString()),
     imageOpacity: isImage ? opacity : 0,
     tile: tile.toRgbString(),
-    track: text.alpha(0.12).toRgbString(),
+    track: createTrackColor(look.style, accent, text).toRgbString(),
     text: look.textColor,
     secondaryText: createSecondaryText(text, surfaces).toRgbString(),
     accent: look.accent,

@@ -115,7 +115,7 @@ export const GRADIENT_THEMES: readonly ThemeDefinition[] = [
     id: 'monsoon',
     name: 'Monsoon',
     premium: true,
-    bgColors: ['#476A8F', '#34467A', '#25254F'],
+    bgColors: ['#2E6E96', '#33428F', '#2A1F5C'],
     accent: '#8FF0C9',
     textColor: '#FFFFFF',
     tileShape: 'rounded',
