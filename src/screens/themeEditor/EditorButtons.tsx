@@ -25,11 +25,7 @@ export function EditorButtons({draft, commands, isInAppBar}: EditorButtonsProps)
           onPress={commands.saveChanges}
         />
       ) : (
-        <Button
-          {...layout}
-          title="Save as my theme"
-          onPress={() => commands.setOpenSheet('save')}
-        />
+        <Button {...layout} title="Save as my theme" onPress={() => commands.showSheet('save')} />
       )}
       <Button
         {...layout}

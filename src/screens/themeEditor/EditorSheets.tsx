@@ -18,8 +18,7 @@ const FIXED_COLORS_HINT = "Your copy keeps these colors. It won't follow the wal
 export function EditorSheets({draft, commands}: {draft: ThemeDraft; commands: ThemeCommands}) {
   const navigation = useNavigation();
   const {theme} = draft;
-  const {openSheet, setOpenSheet, isSaved} = commands;
-  const closeSheet = () => setOpenSheet(null);
+  const {openSheet, showSheet, closeSheet, isSaved} = commands;
 
   function revertEdits() {
     closeSheet();
@@ -41,10 +40,8 @@ export function EditorSheets({draft, commands}: {draft: ThemeDraft; commands: Th
     return (
       <Sheet key="menu" title={theme.name} onClose={closeSheet}>
         <RowGroup>
-          {isSaved && <Row icon="edit-2" title="Rename" onPress={() => setOpenSheet('rename')} />}
-          {isSaved && (
-            <Row icon="copy" title="Save as a copy" onPress={() => setOpenSheet('save')} />
-          )}
+          {isSaved && <Row icon="edit-2" title="Rename" onPress={() => showSheet('rename')} />}
+          {isSaved && <Row icon="copy" title="Save as a copy" onPress={() => showSheet('save')} />}
           <Row
             icon="undo"
             title="Discard changes"

@@ -39,11 +39,11 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
       actions={
         <>
           {isLandscape && buttons}
-          <IconButton icon="share-2" label="Share" onPress={() => commands.setOpenSheet('share')} />
+          <IconButton icon="share-2" label="Share" onPress={() => commands.showSheet('share')} />
           <IconButton
             icon="more-vertical"
             label="More options"
-            onPress={() => commands.setOpenSheet('menu')}
+            onPress={() => commands.showSheet('menu')}
           />
         </>
       }

@@ -1,5 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useSnackbar} from '../../components/useSnackbar';
+import {useSnackbarController} from '../../components/snackbar/SnackbarContext';
 import type {Theme} from '../../domain/theme';
 import {isThemeLocked} from '../../domain/themes/isThemeLocked';
 import {createSavedTheme} from '../../domain/themes/sharedTheme';
@@ -10,6 +11,8 @@ import {useDiscardGuard} from '../shared/useDiscardGuard';
 import {useSaveAction} from '../shared/useSaveAction';
 import type {ThemeDraft} from './useThemeDraft';
 
+const SAVED_MESSAGE = {text: 'Saved to My themes'};
+
 export type NamePurpose = 'save' | 'saveAndApply' | 'rename';
 type EditorSheet = NamePurpose | 'share' | 'menu';
 
@@ -19,8 +22,9 @@ export type ThemeCommands = ReturnType<typeof useThemeCommands>;
 export function useThemeCommands(draft: ThemeDraft, {isImport}: {isImport: boolean}) {
   const {theme, original, hasEdits} = draft;
   const {dataStore} = useRuntime();
+  const navigation = useNavigation();
   const trySave = useSaveAction();
-  const showSnackbar = useSnackbar();
+  const snackbar = useSnackbarController();
   const [openSheet, setOpenSheet] = useState<EditorSheet | null>(null);
 
   const isPro = useData(({settings}) => settings.isPro);
@@ -29,30 +33,36 @@ export function useThemeCommands(draft: ThemeDraft, {isImport}: {isImport: boole
   const isLocked = isThemeLocked(theme, isPro);
   const {discardDialog, leaveScreen} = useDiscardGuard(hasEdits || (isImport && !isSaved));
 
-  function saveAndContinue(themeToSave: Theme, confirmation: string) {
+  function showSheet(sheet: EditorSheet) {
+    // The message would cover the sheet's lowest control.
+    snackbar.hide(SAVED_MESSAGE);
+    setOpenSheet(sheet);
+  }
+
+  function saveAndContinue(themeToSave: Theme) {
     if (trySave(() => saveTheme(dataStore, themeToSave))) {
       draft.setOriginal(themeToSave);
       draft.clearEdits();
       setOpenSheet(null);
-      showSnackbar({text: confirmation});
+      snackbar.show(SAVED_MESSAGE);
     }
   }
 
   function applyAndLeave(themeToApply: Theme) {
     if (trySave(() => applyTheme(dataStore, themeToApply))) {
       setOpenSheet(null);
-      showSnackbar({text: `${themeToApply.name} applied`});
+      snackbar.show({text: `${themeToApply.name} applied`});
       leaveScreen();
     }
   }
 
   function apply() {
     if (isLocked) {
-      showSnackbar({text: 'This theme needs Sidelight Pro.'});
+      navigation.navigate('Pro', {themeId: original.id});
     } else if (isSaved || (theme.builtIn && !hasEdits)) {
       applyAndLeave(theme);
     } else {
-      setOpenSheet('saveAndApply');
+      showSheet('saveAndApply');
     }
   }
 
@@ -71,7 +81,7 @@ export function useThemeCommands(draft: ThemeDraft, {isImport}: {isImport: boole
     } else if (openSheet === 'saveAndApply') {
       applyAndLeave(copy);
     } else {
-      saveAndContinue(copy, 'Saved to My themes');
+      saveAndContinue(copy);
     }
   }
 
@@ -79,7 +89,7 @@ export function useThemeCommands(draft: ThemeDraft, {isImport}: {isImport: boole
     trySave(() => {
       const undoDelete = deleteTheme(dataStore, original);
       setOpenSheet(null);
-      showSnackbar({
+      snackbar.show({
         text: `${original.name} deleted`,
         action: {title: 'Undo', onPress: () => trySave(undoDelete)},
       });
@@ -93,9 +103,10 @@ export function useThemeCommands(draft: ThemeDraft, {isImport}: {isImport: boole
     isLocked,
     openSheet,
     discardDialog,
-    setOpenSheet,
+    showSheet,
+    closeSheet: () => setOpenSheet(null),
     apply,
-    saveChanges: () => saveAndContinue(theme, 'Changes saved'),
+    saveChanges: () => saveAndContinue(theme),
     submitName,
     deleteAndLeave,
   };
