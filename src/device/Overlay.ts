@@ -27,8 +27,9 @@ export interface PanelBounds {
 }
 
 /**
- * Android starts the close on a tap outside the bounds, Back, Home, Recents, screen-off and focus
- * loss. It removes the window at `finishClose` or after its own timeout, whichever comes first.
+ * Android starts the close on a tap outside the bounds, Back, Home, Recents, screen-off, focus loss,
+ * a call, an alarm and, with usage access, an app switch. It removes the window at `finishClose` or
+ * after its own timeout, whichever comes first.
  */
 export interface Overlay extends Observable<OverlayState> {
   /** Resolves once the service runs. It then restarts by itself after a boot, update or kill. */

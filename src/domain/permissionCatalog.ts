@@ -107,7 +107,7 @@ export const PERMISSION_CATALOG: Record<PermissionKey, PermissionDefinition> = {
     icon: 'gamepad',
     title: 'Allow hiding in games',
     summary: 'Android calls this “Usage access”.',
-    does: 'Checks which app is open, to hide the handle in the ones you pick',
+    does: 'Checks which app is open, to hide the handle in the ones you pick and close the panel when another opens',
     never: ['Never sees what you do in an app', 'Never keeps or sends a history'],
     instruction: TURN_ON_INSTRUCTION,
   },
