@@ -34,7 +34,7 @@ export function GestureSection({config: {tapToOpen, cornerSwipe}, save}: HandleE
       <SwitchRow
         icon="circle-dot"
         title="Tap to open"
-        subtitle="A tap on the handle works like a swipe"
+        subtitle="Tap or swipe the handle"
         isOn={tapToOpen}
         onChange={isOn => save({tapToOpen: isOn})}
       />
@@ -42,9 +42,7 @@ export function GestureSection({config: {tapToOpen, cornerSwipe}, save}: HandleE
         icon="corner-right-down"
         title="Corner swipe"
         subtitle={
-          isBlocked
-            ? "Can't be used while Advanced Protection is on"
-            : 'Swipe down from the top-right corner'
+          isBlocked ? "Can't be used while Advanced Protection is on" : 'Pull down at the top right'
         }
         isOn={cornerSwipe}
         isDisabled={isBlocked && !cornerSwipe}

@@ -11,7 +11,7 @@ const CORNER_CALLOUT_Y = CALLOUT_HEIGHT / 2;
 
 /** The handle and the corner zone on a phone, as `config` sets them. */
 export function HandlePreview({config, height}: {config: HandleConfig; height: number}) {
-  const {side, positionPct, tapToOpen, cornerSwipe} = config;
+  const {side, positionPct, cornerSwipe} = config;
   const scale = (height - 2 * (SPACING.md + BEZEL_WIDTH)) / PHONE.height;
   const handleRect = getHandleRect(config);
   const handleCenterY = BEZEL_WIDTH + (handleRect.y + handleRect.height / 2) * scale;
@@ -20,7 +20,7 @@ export function HandlePreview({config, height}: {config: HandleConfig; height: n
 
   const handleCallout = (
     <Callout
-      title={tapToOpen ? 'Swipe, tap' : 'Swipe in'}
+      title="Swipe"
       icon={side === 'left' ? 'arrow-right' : 'arrow-left'}
       side={side}
       centerY={Math.max(handleCenterY, minCalloutY)}

@@ -48,10 +48,12 @@ export function startGameHiding({device, dataStore, deviceStore, mirrors}: Runti
   function updateHiding() {
     const snapshot = deviceStore.getState();
     const {hiddenInPackages} = dataStore.getState().handle;
+    const status = getDetectionStatus(snapshot);
+    // A failed read leaves no package name, which shows the handle until the next event.
     const shouldWatch =
       snapshot.overlay?.isServiceRunning === true &&
       hiddenInPackages.length > 0 &&
-      getDetectionStatus(snapshot) === 'available';
+      (status === 'available' || status === 'failed');
     const isInListedApp = hiddenInPackages.some(
       packageName => packageName === snapshot.foregroundApp?.packageName,
     );
