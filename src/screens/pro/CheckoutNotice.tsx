@@ -16,7 +16,7 @@ export function CheckoutNotice({icon, title, text, isError}: CheckoutMessage) {
       accessible
       role="alert"
       aria-live="polite"
-      style={[styles.notice, {backgroundColor: isError ? colors.errorFill : colors.fill}]}
+      style={[styles.notice, {backgroundColor: isError ? colors.errorFill : colors.fillStrong}]}
     >
       <Icon name={icon} color={isError ? colors.errorIcon : colors.text} />
       <View style={styles.texts}>

@@ -1,38 +1,41 @@
-import {Row} from '../../components/Row';
-import {RowGroup} from '../../components/RowGroup';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
 import type {IconName} from '../../domain/icon';
 import {listPremiumThemes} from '../../services/pro/premiumThemes';
 import {useColors} from '../../theme/ColorsContext';
+import {SPACING} from '../../theme/dimensions';
 
 export function ProBenefits({isUnlocked}: {isUnlocked: boolean}) {
   const colors = useColors();
   const themes = listPremiumThemes();
   const styleCount = new Set(themes.map(theme => theme.style)).size;
-  const benefits: {icon: IconName; title: string; subtitle: string}[] = [
-    {
-      icon: 'palette',
-      title: `${themes.length} Pro themes in ${styleCount} styles`,
-      subtitle: 'Use them as they are, or remix them',
-    },
-    {icon: 'eye-off', title: 'No ads', subtitle: 'The banner on Home goes away'},
-    {
-      icon: 'heart',
-      title: 'Yours to keep',
-      subtitle: 'On every phone with your Google account',
-    },
+  const benefits: {icon: IconName; text: string}[] = [
+    {icon: 'palette', text: `${themes.length} Pro themes in ${styleCount} styles`},
+    {icon: 'eye-off', text: 'No more ads'},
+    {icon: 'heart', text: 'Yours on your next phone too'},
   ];
 
   return (
-    <RowGroup>
-      {benefits.map(({icon, title, subtitle}) => (
-        <Row
-          key={title}
-          icon={isUnlocked ? 'check-circle' : icon}
-          iconColor={isUnlocked ? colors.successIcon : colors.text}
-          title={title}
-          subtitle={subtitle}
-        />
+    <Card style={styles.card}>
+      {benefits.map(({icon, text}) => (
+        <View key={icon} style={styles.benefit}>
+          <Icon
+            name={isUnlocked ? 'check-circle' : icon}
+            color={isUnlocked ? colors.successIcon : colors.text}
+          />
+          <Text variant="row" style={styles.text}>
+            {text}
+          </Text>
+        </View>
       ))}
-    </RowGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.lg},
+  benefit: {flexDirection: 'row', alignItems: 'center', gap: 14},
+  text: {flex: 1},
+});

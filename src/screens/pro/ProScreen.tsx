@@ -1,8 +1,10 @@
 import {useMemo} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {findTheme} from '../../domain/themes/resolveTheme';
 import {useData} from '../../services/hooks';
 import {listPremiumThemes} from '../../services/pro/premiumThemes';
+import {SPACING} from '../../theme/dimensions';
 import type {ScreenProps} from '../routes';
 import {Headline} from '../shared/Headline';
 import {StackScreen} from '../shared/StackScreen';
@@ -12,6 +14,7 @@ import {ThemeShowcase} from './ThemeShowcase';
 import {useProStatus} from './useProStatus';
 
 export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
+  const {width, height} = useWindowDimensions();
   const status = useProStatus();
   const savedThemes = useData(data => data.themes);
   const {themeId} = route.params;
@@ -26,6 +29,13 @@ export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
   const offerTitle = featuredTheme
     ? `Get ${featuredTheme.name} and ${themes.length - 1} more`
     : 'Unlock every theme';
+  const headline = isOwned ? (
+    <Headline title="Thank you!" message="Pro is yours. Every theme is unlocked." />
+  ) : (
+    <Headline title={offerTitle} message="Pay once. No subscription." />
+  );
+  const showcase = <ThemeShowcase key={themeId} themes={themes} />;
+  const benefits = <ProBenefits isUnlocked={isOwned} />;
 
   return (
     <StackScreen
@@ -38,13 +48,26 @@ export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
         )
       }
     >
-      {isOwned ? (
-        <Headline title="Thank you!" message="Pro is yours. Every theme is unlocked." />
+      {width > height ? (
+        <View style={styles.columns}>
+          <View style={styles.column}>{showcase}</View>
+          <View style={styles.column}>
+            {headline}
+            {benefits}
+          </View>
+        </View>
       ) : (
-        <Headline title={offerTitle} message="Pay once. No subscription." />
+        <>
+          {headline}
+          {showcase}
+          {benefits}
+        </>
       )}
-      <ThemeShowcase key={themeId} themes={themes} />
-      <ProBenefits isUnlocked={isOwned} />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row', gap: SPACING.xl},
+  column: {flex: 1, gap: SPACING.md},
+});

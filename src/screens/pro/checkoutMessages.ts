@@ -57,7 +57,9 @@ export function getCheckoutMessage(
     return PLAY_UNREACHABLE;
   }
   if (status === 'pending') {
-    return PAYMENT_PENDING;
+    return step === 'restoreAnswered'
+      ? {...PAYMENT_PENDING, title: 'Payment still pending'}
+      : PAYMENT_PENDING;
   }
   if (step === 'purchaseFailed') {
     return PURCHASE_FAILED;

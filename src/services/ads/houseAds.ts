@@ -22,10 +22,8 @@ const AD_COPY: Record<ThemeStyle, {title: string; adjective: string}> = {
 };
 
 function createBackgroundColors(theme: Theme): string[] {
-  return [theme.bgColors[0] ?? theme.accent, theme.accent].map(color => {
-    const {h, s} = colord(color).toHsl();
-    return colord({h, s: Math.min(s, 65), l: 17}).toHex();
-  });
+  const {h, s} = colord(theme.accent).toHsl();
+  return ['#17171C', colord({h, s: Math.min(s, 70), l: 18}).toHex()];
 }
 
 export function listHouseAds(): HouseAd[] {
