@@ -68,6 +68,10 @@ const sceneSteps = {
     await page.evaluate(() => window.sidelight.phone.clock.advanceTo('2027-01-12T22:31'));
   },
   editor: openEditor,
+  async 'editor-end'(page) {
+    await openEditor(page);
+    await page.getByRole('button', {name: /^Reset to default/}).scrollIntoViewIfNeeded();
+  },
   async 'new-profile'(page) {
     await openTab(page);
     await press(page, 'New profile');

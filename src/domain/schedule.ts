@@ -24,10 +24,9 @@ export interface Occurrence {
 export const DAY_MINUTES = 24 * 60;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
 
-/** The minutes from Monday 00:00 to `timeOfDay` (`HH:mm`) on `isoWeekday`. */
-export function getMinuteOfWeek(isoWeekday: number, timeOfDay: string): number {
-  const minuteOfDay = Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
-  return (isoWeekday - 1) * DAY_MINUTES + minuteOfDay;
+/** The minutes from midnight to `timeOfDay` (`HH:mm`). */
+export function getMinuteOfDay(timeOfDay: string): number {
+  return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
 }
 
 /** Of two schedules that start together the later-created wins, and failing that the later-listed. */
@@ -41,13 +40,14 @@ function findNearestOccurrence(
   localDateTime: string,
   direction: 1 | -1,
 ): Occurrence | null {
-  const origin = getMinuteOfWeek(getIsoWeekday(localDateTime), getTimeOfDay(localDateTime));
+  const origin =
+    getIsoWeekday(localDateTime) * DAY_MINUTES + getMinuteOfDay(getTimeOfDay(localDateTime));
   let nearest: Schedule | null = null;
   let nearestDistance = WEEK_MINUTES;
   for (const schedule of schedules.filter(({enabled}) => enabled)) {
-    const mondayStart = getMinuteOfWeek(1, schedule.startTime);
+    const startMinute = getMinuteOfDay(schedule.startTime);
     for (const day of schedule.days) {
-      const start = mondayStart + (day - 1) * DAY_MINUTES;
+      const start = day * DAY_MINUTES + startMinute;
       const distance = (direction * (start - origin) + WEEK_MINUTES) % WEEK_MINUTES;
       if (
         nearest === null ||

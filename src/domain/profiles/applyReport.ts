@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import {IdSchema} from '../fields';
 import type {PermissionKey} from '../permission';
@@ -102,4 +103,10 @@ export function findFix({setting, outcome}: SettingResult): Fix | null {
     default:
       return null;
   }
+}
+
+/** The one fix that every failure of `report` needs, or null when they differ or have none. */
+export function findSharedFix(report: ApplyReport): Fix | null {
+  const [firstFix = null, ...otherFixes] = listFailures(report).map(findFix);
+  return otherFixes.every(fix => isEqual(fix, firstFix)) ? firstFix : null;
 }

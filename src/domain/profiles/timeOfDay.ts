@@ -1,4 +1,4 @@
-import {DAY_MINUTES, getMinuteOfWeek} from '../schedule';
+import {DAY_MINUTES, getMinuteOfDay} from '../schedule';
 
 /** A time as it is typed. `isPm` counts only on a 12-hour clock. */
 export interface TimeFields {
@@ -41,7 +41,7 @@ export function joinTime({hour, minute, isPm}: TimeFields, is24Hour: boolean): s
 
 /** Moves by one hour, or to the next multiple of five minutes. It wraps at midnight. */
 export function stepTime(timeOfDay: string, unit: 'hour' | 'minute', direction: 1 | -1): string {
-  const minuteOfDay = getMinuteOfWeek(1, timeOfDay);
+  const minuteOfDay = getMinuteOfDay(timeOfDay);
   const roundToStep = direction === 1 ? Math.floor : Math.ceil;
   const stepped =
     unit === 'hour'

@@ -1,4 +1,4 @@
-import {DAY_MINUTES, getMinuteOfWeek, type Schedule, winsTie} from '../schedule';
+import {DAY_MINUTES, getMinuteOfDay, type Schedule, winsTie} from '../schedule';
 
 /** A stretch of one day under one profile. The minutes count from midnight. */
 export interface TimelineSegment {
@@ -10,18 +10,17 @@ export interface TimelineSegment {
 /** A day with more switches than this is drawn at a resolution of one hour. */
 const MAX_SEGMENT_COUNT = 24;
 
-function findWinnersByMinute(schedules: readonly Schedule[]): [number, Schedule][] {
+/** Each start of the day as its minute and the schedule that wins it, in order of time. */
+function listStarts(schedules: readonly Schedule[], isoWeekday: number): [number, Schedule][] {
   const winners = new Map<number, Schedule>();
-  for (const schedule of schedules.filter(({enabled}) => enabled)) {
-    for (const day of schedule.days) {
-      const minuteOfWeek = getMinuteOfWeek(day, schedule.startTime);
-      const rival = winners.get(minuteOfWeek);
-      if (!rival || winsTie(schedule, rival)) {
-        winners.set(minuteOfWeek, schedule);
-      }
+  for (const schedule of schedules) {
+    if (schedule.enabled && schedule.days.includes(isoWeekday)) {
+      const startMinute = getMinuteOfDay(schedule.startTime);
+      const rival = winners.get(startMinute);
+      winners.set(startMinute, !rival || winsTie(schedule, rival) ? schedule : rival);
     }
   }
-  return [...winners].sort(([first], [second]) => first - second);
+  return [...winners].sort((first, second) => first[0] - second[0]);
 }
 
 /** Ends the last segment at `startMinute`, and starts one that runs to midnight. */
@@ -50,21 +49,19 @@ function reduceToHours(segments: readonly TimelineSegment[]): TimelineSegment[] 
 
 /** The segments of each day, Monday first. Null when no schedule is enabled. */
 export function createWeekTimeline(schedules: readonly Schedule[]): TimelineSegment[][] | null {
-  const winners = findWinnersByMinute(schedules);
+  const startsByDay = [1, 2, 3, 4, 5, 6, 7].map(day => listStarts(schedules, day));
   // The week's last switch holds into Monday.
-  let profileId = winners.at(-1)?.[1].profileId;
+  let profileId = startsByDay.flat().at(-1)?.[1].profileId;
   if (profileId === undefined) {
     return null;
   }
   const days: TimelineSegment[][] = [];
-  for (let dayStart = 0; days.length < 7; dayStart += DAY_MINUTES) {
+  for (const starts of startsByDay) {
     const segments: TimelineSegment[] = [];
     switchAt(segments, 0, profileId);
-    for (const [minuteOfWeek, schedule] of winners) {
-      if (minuteOfWeek >= dayStart && minuteOfWeek < dayStart + DAY_MINUTES) {
-        profileId = schedule.profileId;
-        switchAt(segments, minuteOfWeek - dayStart, profileId);
-      }
+    for (const [startMinute, schedule] of starts) {
+      profileId = schedule.profileId;
+      switchAt(segments, startMinute, profileId);
     }
     days.push(segments.length > MAX_SEGMENT_COUNT ? reduceToHours(segments) : segments);
   }

@@ -1,6 +1,6 @@
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {findFix} from '../../domain/profiles/applyReport';
+import {findSharedFix} from '../../domain/profiles/applyReport';
 import {describeFailures, getReportTitle} from '../../domain/profiles/describeReport';
 import {useData, useRuntime} from '../../services/hooks';
 import {dismissLastFailure} from '../../services/profiles/applyProfile';
@@ -14,7 +14,7 @@ export function LastFailureNotice({actions}: {actions: ProfileActions}) {
   if (!report) {
     return null;
   }
-  const [fix] = report.results.flatMap(result => findFix(result) ?? []);
+  const fix = findSharedFix(report);
   const title = getReportTitle(report, profiles);
 
   return (
@@ -22,13 +22,11 @@ export function LastFailureNotice({actions}: {actions: ProfileActions}) {
       title={report.trigger === 'schedule' ? `${title} on schedule` : title}
       message={describeFailures(report)}
     >
-      {fix && <Button title="Fix" isCompact onPress={() => actions.runFix(fix)} />}
-      <Button
-        title="Details"
-        variant={fix ? 'text' : 'tonal'}
-        isCompact
-        onPress={() => actions.showReport(report)}
-      />
+      {fix ? (
+        <Button title="Fix" isCompact onPress={() => actions.runFix(fix)} />
+      ) : (
+        <Button title="Details" isCompact onPress={() => actions.showReport(report)} />
+      )}
       <Button
         title="Dismiss"
         variant="text"

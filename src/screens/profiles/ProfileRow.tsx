@@ -1,8 +1,12 @@
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../components/Button';
 import {Row} from '../../components/Row';
 import type {Profile} from '../../domain/profile';
 import {describeProfile} from '../../domain/profiles/describeProfile';
 import {useData} from '../../services/hooks';
+
+/** On a narrower window the check mark would make the summary wrap. */
+const MIN_WIDTH_FOR_CHECK = 360;
 
 interface ProfileRowProps {
   profile: Profile;
@@ -13,6 +17,8 @@ interface ProfileRowProps {
 export function ProfileRow({profile, onEdit, onApply}: ProfileRowProps) {
   const {id, name, icon} = profile;
   const isActive = useData(({settings}) => settings.activeProfileId === id);
+  const {width, fontScale} = useWindowDimensions();
+  const hasCheck = isActive && width >= MIN_WIDTH_FOR_CHECK * fontScale;
   const summary = describeProfile(profile);
 
   return (
@@ -26,7 +32,7 @@ export function ProfileRow({profile, onEdit, onApply}: ProfileRowProps) {
         <Button
           title={isActive ? 'Active' : 'Apply'}
           label={isActive ? `${name} is active. Apply again` : `Apply ${name}`}
-          icon={isActive ? 'check' : undefined}
+          icon={hasCheck ? 'check' : undefined}
           variant={isActive ? 'filled' : 'tonal'}
           isCompact
           onPress={() => onApply(id)}

@@ -39,7 +39,6 @@ export function ScheduleOverview() {
     <>
       {timeline ? (
         <RowGroup title="This week">
-          <WeekTimeline timeline={timeline} />
           {next && nextProfile && (
             <Row
               icon="clock"
@@ -50,6 +49,7 @@ export function ScheduleOverview() {
             />
           )}
           {missingKeys.length > 0 && <ScheduleAccessRow missingKeys={missingKeys} />}
+          <WeekTimeline timeline={timeline} />
           <Row icon="plus" title="Add a schedule" onPress={openPicker} />
         </RowGroup>
       ) : (

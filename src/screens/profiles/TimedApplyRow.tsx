@@ -27,7 +27,7 @@ export function TimedApplyRow({actions}: {actions: ProfileActions}) {
       <Row
         icon="timer"
         title="Apply for a while"
-        subtitle="30 min, 1 h or 2 h, then switch back"
+        subtitle="30 min, 1 h or 2 h"
         hasChevron
         onPress={() => setIsChooserOpen(true)}
       />

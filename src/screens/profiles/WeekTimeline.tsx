@@ -5,7 +5,7 @@ import {Text} from '../../components/Text';
 import {getIsoWeekday, getTimeOfDay} from '../../domain/localTime';
 import {listWeekdays} from '../../domain/profiles/describeProfile';
 import type {TimelineSegment} from '../../domain/profiles/weekTimeline';
-import {getMinuteOfWeek} from '../../domain/schedule';
+import {getMinuteOfDay} from '../../domain/schedule';
 import {useDeviceState} from '../../services/hooks';
 import {SPACING} from '../../theme/dimensions';
 import {getTimelineColor, ON_TIMELINE_COLOR} from './timelineColors';
@@ -55,9 +55,7 @@ export function WeekTimeline({timeline}: {timeline: readonly TimelineSegment[][]
           isoWeekday={day}
           segments={timeline[day - 1] ?? []}
           profilesById={profilesById}
-          nowMinute={
-            now && getIsoWeekday(now) === day ? getMinuteOfWeek(1, getTimeOfDay(now)) : null
-          }
+          nowMinute={now && getIsoWeekday(now) === day ? getMinuteOfDay(getTimeOfDay(now)) : null}
           is24Hour={is24Hour}
         />
       ))}

@@ -1,4 +1,4 @@
-import {type ApplyReport, findFix, listFailures} from '../../domain/profiles/applyReport';
+import {type ApplyReport, findFix, findSharedFix} from '../../domain/profiles/applyReport';
 import {summarizeReport} from '../../domain/profiles/describeReport';
 import {openApp} from '../leavePanel';
 import type {Notice} from '../notice';
@@ -7,12 +7,13 @@ import {createSettingsAction} from '../tiles/runTileAction';
 import {applyProfile} from './applyProfile';
 
 function createFixAction(runtime: Runtime, report: ApplyReport): Notice['action'] {
-  const fixes = listFailures(report).flatMap(failure => findFix(failure) ?? []);
-  const [firstFix] = fixes;
-  if (firstFix?.type === 'systemPage' && fixes.every(({type}) => type === 'systemPage')) {
-    return createSettingsAction(runtime, firstFix.page);
+  const sharedFix = findSharedFix(report);
+  if (sharedFix?.type === 'systemPage') {
+    return createSettingsAction(runtime, sharedFix.page);
   }
-  return firstFix && {label: 'Fix', run: () => openApp(runtime, 'profiles')};
+  return report.results.some(findFix)
+    ? {label: 'Fix', run: () => openApp(runtime, 'profiles')}
+    : undefined;
 }
 
 function createNotice(

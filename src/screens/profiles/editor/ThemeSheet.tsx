@@ -1,5 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
 import {ChoiceRow} from '../../../components/ChoiceRow';
+import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {SETTING_NAMES} from '../../../domain/profiles/describeReport';
 import type {Theme} from '../../../domain/theme';
@@ -26,6 +28,11 @@ export function ThemeSheet({themes, selectedThemeId, isPro, onSelect, onClose}: 
           <ChoiceRow
             title="Leave"
             subtitle="Keeps whichever theme is on"
+            leading={
+              <View style={styles.leaveIcon}>
+                <Icon name="minus-circle" />
+              </View>
+            }
             isSelected={selectedThemeId === null}
             onPress={() => onSelect(null)}
           />
@@ -43,3 +50,5 @@ export function ThemeSheet({themes, selectedThemeId, isPro, onSelect, onClose}: 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({leaveIcon: {width: THUMBNAIL_SIZE, alignItems: 'center'}});
