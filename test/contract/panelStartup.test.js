@@ -1,35 +1,12 @@
 import {transformSync} from '@babel/core';
 import {inlineRequiresPlugin} from 'metro-transform-plugins';
-import {existsSync, readFileSync} from 'node:fs';
-import {dirname, join} from 'node:path';
 import metroConfig from '../../metro.config';
-import {findCaptures, ROOT_DIRECTORY} from './readProject';
+import {listImportedFiles, listImportSources, readSource} from '../support/importGraph';
+import {ROOT_DIRECTORY} from './readProject';
 
 // Worklets is not listed: MMKV's Nitro runtime loads it at every start, whatever the app imports.
 const APP_ONLY_LIBRARY =
   /^@react-navigation|^@shopify|blur$|^react-native-(draggable|gesture|nitro-image|reanimated|screens|vision)/;
-const IMPORT_SOURCE = /^(?:import|export) (?!type )[^;]*?'([^']+)';$/gm;
-
-function readSource(path) {
-  return readFileSync(join(ROOT_DIRECTORY, path), 'utf8');
-}
-
-function resolveImport(importerPath, source) {
-  return ['.ts', '.tsx', '']
-    .map(extension => join(dirname(importerPath), source + extension))
-    .find(path => existsSync(join(ROOT_DIRECTORY, path)));
-}
-
-/** Follows `import` statements, and so not the `require` calls with which index.js loads a root. */
-function listImportedFiles(entryPaths) {
-  const paths = new Set(entryPaths);
-  for (const path of paths) {
-    findCaptures(readSource(path), IMPORT_SOURCE)
-      .filter(source => source.startsWith('.'))
-      .forEach(source => paths.add(resolveImport(path, source)));
-  }
-  return [...paths];
-}
 
 /** The modules that evaluating the file evaluates, once Metro has inlined its requires. */
 function listEagerRequires(path) {
@@ -52,7 +29,7 @@ function listEagerRequires(path) {
 function listEagerAppLibraries(paths) {
   const isAppOnly = source => APP_ONLY_LIBRARY.test(source);
   return paths
-    .filter(path => findCaptures(readSource(path), IMPORT_SOURCE).some(isAppOnly))
+    .filter(path => listImportSources(path).some(isAppOnly))
     .flatMap(listEagerRequires)
     .filter(isAppOnly);
 }
