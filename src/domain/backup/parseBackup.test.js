@@ -33,6 +33,7 @@ test.each([
   ['notBackup', '[]'],
   ['notBackup', '{"name": "other-app", "version": 2}'],
   ['notBackup', '{"name": "other'],
+  ['incomplete', '// Mine\n{"format": "sidelight-backup", "version": 1}'],
   ['newerVersion', '{"format": "sidelight-backup", "version": 2}'],
 ])('the reason is "%s" for %j', (reason, text) => {
   expect(parseBackup(text)).toEqual({ok: false, reason});

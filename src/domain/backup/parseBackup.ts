@@ -25,7 +25,7 @@ const JsonSchema = v.pipe(v.string(), v.parseJson());
 /** For text that is not JSON. It may end even before the format's name does. */
 function isBackupFragment(text: string): boolean {
   const opening = text.slice(0, OPENING_SEARCH_LENGTH).replace(/\s/g, '');
-  return opening.startsWith(COMPACT_OPENING) || COMPACT_OPENING.startsWith(opening);
+  return opening.includes(COMPACT_OPENING) || COMPACT_OPENING.startsWith(opening);
 }
 
 function describeIssue(issue: v.BaseIssue<unknown>): string {

@@ -37,6 +37,10 @@ export function listRestoreRows(backup: Backup, current: UserData): RestoreRow[]
     ),
     createCountRow('clock', 'schedule', backup.schedules.length, current.schedules.length),
     {icon: 'grid', title: describeLayout(backup.layout), subtitle: 'Replaces your layout'},
-    {icon: 'settings', title: 'Handle, recorder and app settings', subtitle: 'Replaces yours'},
+    {
+      icon: 'settings',
+      title: 'Settings',
+      subtitle: 'Replaces your handle, recorder and app settings',
+    },
   ];
 }
