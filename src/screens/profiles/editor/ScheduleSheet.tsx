@@ -1,10 +1,12 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import * as v from 'valibot';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {type Schedule, ScheduleSchema} from '../../../domain/schedule';
+import {SPACING} from '../../../theme/dimensions';
 import {DayPicker} from './DayPicker';
 import {TimePicker} from './TimePicker';
 
@@ -57,9 +59,25 @@ export function ScheduleSheet({
         </ButtonRow>
       }
     >
-      <TimePicker initialTime={schedule.startTime} onChange={setStartTime} />
-      <DayPicker days={days} error={daysError} onChange={setDays} />
+      <View style={styles.pickers}>
+        <TimePicker initialTime={schedule.startTime} onChange={setStartTime} />
+        <View style={styles.days}>
+          <DayPicker days={days} error={daysError} onChange={setDays} />
+        </View>
+      </View>
       {tieText && <Notice title={tieText} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // A wide sheet is often a low one, so there the days move up beside the time.
+  pickers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+  },
+  days: {flexGrow: 1, flexShrink: 1, flexBasis: 312},
+});
