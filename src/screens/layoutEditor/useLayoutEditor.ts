@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {findTile, getTile} from '../../domain/layoutEditing/editLayout';
 import type {Layout, TilePlacement} from '../../domain/layout';
+import {findTile, getTile} from '../../domain/layoutEditing/editLayout';
 import {countPages, getPageIndex} from '../../domain/packTiles';
 import {type InstalledApps, useInstalledApps} from '../appPicker/useInstalledApps';
 import {getTileName} from './tileNames';
