@@ -9,8 +9,9 @@ export interface DropTarget extends Cell {
   pageIndex: number;
 }
 
+/** A step between rows counts double, so a tile stays in the row that the user aims at. */
 function getDistance(a: Cell, b: Cell): number {
-  return Math.abs(a.col - b.col) + Math.abs(a.row - b.row);
+  return Math.abs(a.col - b.col) + 2 * Math.abs(a.row - b.row);
 }
 
 /** Tries `tile` at every index among `others`. */

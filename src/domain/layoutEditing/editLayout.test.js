@@ -21,6 +21,11 @@ test('a tile dropped on the first cell takes it', () => {
   expect(getTile(layout, 'bluetooth')).toMatchObject({col: 0, row: 0});
 });
 
+test('a drop on the right half of a wide tile lands in that row', () => {
+  const layout = dropTile(DEFAULT_LAYOUT, 'bluetooth', {pageIndex: 0, col: 1, row: 2});
+  expect(getTile(layout, 'bluetooth').row).toBe(2);
+});
+
 test('a drop on the neighboring cell moves only the two tiles', () => {
   const layout = dropTile(DEFAULT_LAYOUT, 'mobile_data', {pageIndex: 0, col: 1, row: 3});
   const movedTiles = layout.tiles.filter(({id, col, row}) => {

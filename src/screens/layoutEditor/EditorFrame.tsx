@@ -28,7 +28,7 @@ export function EditorFrame({actions, topControls, bottomControls, children}: Ed
         {isLandscape && (
           <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
             {topControls}
-            <View style={styles.bottomControls}>{bottomControls}</View>
+            {bottomControls}
           </ScrollView>
         )}
       </View>
@@ -42,6 +42,5 @@ const styles = StyleSheet.create({
   landscape: {flexDirection: 'row', gap: GUTTER, paddingBottom: SPACING.sm},
   stage: {flex: 1},
   sidebar: {flexGrow: 0, width: '50%', maxWidth: 360},
-  sidebarContent: {flexGrow: 1, gap: SPACING.sm},
-  bottomControls: {marginTop: 'auto', gap: SPACING.sm},
+  sidebarContent: {gap: SPACING.sm},
 });
