@@ -1,7 +1,8 @@
-import {useEffect, useEffectEvent} from 'react';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {SegmentedControl, type SegmentOption} from '../../../components/SegmentedControl';
+import {useBackHandler} from '../../../components/useBackHandler';
 import type {OpenAnimation, PanelPosition} from '../../../domain/settings';
 import {SPACING} from '../../../theme/dimensions';
 import type {LayoutEditor} from '../useLayoutEditor';
@@ -26,14 +27,7 @@ interface OpeningControlsProps {
 }
 
 export function OpeningControls({editor: {draft, editDraft}, onClose}: OpeningControlsProps) {
-  const handleBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
-    return () => subscription.remove();
-  }, []);
+  useBackHandler(onClose, useIsFocused());
 
   return (
     <>
