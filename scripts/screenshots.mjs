@@ -2,23 +2,19 @@
 //
 // Each file in scripts/scenes/ exports `scenes`, an array of {name, scenario?, device?, run?(page)}.
 // A scene is written to <output>/<variant>/<file>-<name>.png, and a contact sheet of each file's
-// scenes to <output>/<file>-<variant>.png. A filter matches any part of `<file>-<name>`.
+// scenes to <output>/<file>-<variant>.png. A filter matches any part of `<file>-<name>`. The
+// variants `large-text` and `tablet` are rendered only on request.
 import {readdir} from 'node:fs/promises';
 import {basename, join} from 'node:path';
 import {parseArgs} from 'node:util';
-import {waitForAnimations} from '../test/e2e/support/actions.mjs';
-import {
-  closePhonePage,
-  launchBrowser,
-  openPhonePage,
-  VIEWPORTS,
-} from '../test/e2e/support/browser.mjs';
+import {launchBrowser, VIEWPORTS} from '../test/e2e/support/browser.mjs';
+import {inspectScene} from '../test/e2e/support/inspectScene.mjs';
 import {startPreviewServer} from '../test/e2e/support/startPreviewServer.mjs';
 import {writeContactSheet} from './contactSheet.mjs';
 
 const SCENE_DIRECTORY = new URL('scenes/', import.meta.url);
 
-const VARIANTS = {
+const DEFAULT_VARIANTS = {
   light: {viewport: VIEWPORTS.phone, colorScheme: 'light'},
   dark: {viewport: VIEWPORTS.phone, colorScheme: 'dark'},
   'small-light': {viewport: VIEWPORTS.small, colorScheme: 'light'},
@@ -27,11 +23,18 @@ const VARIANTS = {
   'landscape-dark': {viewport: VIEWPORTS.landscape, colorScheme: 'dark'},
 };
 
+const VARIANTS = {
+  ...DEFAULT_VARIANTS,
+  // The panel limits its own text to font scale 1.3.
+  'large-text': {viewport: VIEWPORTS.phone, colorScheme: 'light', fontScale: 2},
+  tablet: {viewport: VIEWPORTS.tablet, colorScheme: 'dark'},
+};
+
 function parseOptions() {
   const {values, positionals} = parseArgs({
     allowPositionals: true,
     options: {
-      variant: {type: 'string', multiple: true, default: Object.keys(VARIANTS)},
+      variant: {type: 'string', multiple: true, default: Object.keys(DEFAULT_VARIANTS)},
       output: {type: 'string', default: 'screenshots'},
     },
   });
@@ -62,17 +65,10 @@ async function loadFeatures(filters) {
   return features;
 }
 
-async function captureScene(browser, previewUrl, {scenario, device, run}, variant, outputPath) {
-  const options = {scenario, device, deviceScaleFactor: 2, ...variant};
-  const page = await openPhonePage(browser, previewUrl, options);
-  try {
-    await waitForAnimations(page);
-    await run?.(page);
-    await waitForAnimations(page);
-    return await page.screenshot({path: outputPath, animations: 'disabled'});
-  } finally {
-    await closePhonePage(page);
-  }
+function captureScene(browser, previewUrl, scene, variant, outputPath) {
+  return inspectScene(browser, previewUrl, scene, {deviceScaleFactor: 2, ...variant}, page =>
+    page.screenshot({path: outputPath, animations: 'disabled'}),
+  );
 }
 
 /** A scene that fails is reported and sets the exit code; the other scenes are still captured. */

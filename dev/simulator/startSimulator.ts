@@ -7,6 +7,7 @@ import {createFakePhone, type FakePhone} from '../../test/fakes/createFakePhone'
 import type {PreviewOptions} from '../previewOptions';
 import {createLocalStore} from './createLocalStore';
 import {installBackHandler} from './installBackHandler';
+import {installFontScale} from './installFontScale';
 
 const CLOCK_TICK_MS = 200;
 
@@ -49,7 +50,7 @@ async function applyScenario({phone, runtime}: Simulator, scenario: 'ready' | 'p
 
 /** Runs the app on a fake phone. Each preset is a separate phone with its own saved data. */
 export async function startSimulator(options: PreviewOptions): Promise<Simulator> {
-  const {preset, scenario, isClockFrozen} = options;
+  const {preset, scenario, isClockFrozen, fontScale} = options;
   const phoneStateKey = `${preset}/phone`;
   const phone = createFakePhone({
     preset,
@@ -58,6 +59,9 @@ export async function startSimulator(options: PreviewOptions): Promise<Simulator
   });
   const stopSaving = phone.subscribe(() => localStorage.setItem(phoneStateKey, phone.saveState()));
   const sendBackToApp = installBackHandler();
+  if (fontScale !== 1) {
+    installFontScale(fontScale);
+  }
   const shadeStore = createStore(() => ({isOpen: false}));
 
   let process = {id: 1, device: phone.device, runtime: startRuntime(phone.device)};

@@ -10,6 +10,7 @@ export const VIEWPORTS = {
   phone: {width: 360, height: 800},
   small: {width: 320, height: 568},
   landscape: {width: 800, height: 360},
+  tablet: {width: 800, height: 1280},
 };
 
 function findChromium() {
@@ -30,10 +31,18 @@ export function launchBrowser() {
 
 /**
  * Opens the simulated phone with empty storage and a frozen clock. `options` takes `scenario`,
- * `device`, `clock` and `frame` (see dev/previewOptions.ts) and Playwright's context options.
+ * `device`, `fontScale`, `clock` and `frame` (see dev/previewOptions.ts) and Playwright's context
+ * options.
  */
 export async function openPhonePage(browser, previewUrl, options = {}) {
-  const {scenario, device, clock = 'frozen', frame = 'none', ...contextOptions} = options;
+  const {
+    scenario,
+    device,
+    fontScale,
+    clock = 'frozen',
+    frame = 'none',
+    ...contextOptions
+  } = options;
   const page = await browser.newPage({viewport: VIEWPORTS.phone, ...contextOptions});
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
@@ -44,6 +53,7 @@ export async function openPhonePage(browser, previewUrl, options = {}) {
     clock,
     ...(scenario && {scenario}),
     ...(device && {device}),
+    ...(fontScale && {fontScale}),
   });
   await page.goto(url.href);
   try {
