@@ -3,6 +3,7 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 import type {UserData} from '../domain/userData';
 import type {DeviceSnapshot} from '../store/deviceStore';
+import {memoizeSelector} from '../store/memoizeSelector';
 import type {Runtime} from './runtime';
 import {RuntimeContext} from './RuntimeProvider';
 
@@ -23,5 +24,5 @@ export function useData<Selection>(select: (data: UserData) => Selection): Selec
 export function useDeviceState<Selection>(
   select: (snapshot: DeviceSnapshot) => Selection,
 ): Selection {
-  return useStore(useRuntime().visibleDeviceStore, useShallow(select));
+  return useStore(useRuntime().visibleDeviceStore, memoizeSelector(useShallow(select)));
 }

@@ -57,8 +57,10 @@ export function createDeviceStores(device: {
     return createMirror<States[Name]>(device[name], (state, errorCode) => {
       const snapshot = deviceStore.getState();
       const states: Partial<States> = snapshot;
-      if (states[name] !== state || snapshot.errors[name] !== errorCode) {
+      if (snapshot.errors[name] !== errorCode) {
         deviceStore.setState({[name]: state, errors: {...snapshot.errors, [name]: errorCode}});
+      } else if (states[name] !== state) {
+        deviceStore.setState({[name]: state});
       }
     });
   }
