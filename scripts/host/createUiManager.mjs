@@ -10,14 +10,19 @@ const PRIORITIES = {
   unstable_IdleEventPriority: 3,
 };
 
-function listDescendants(nodes) {
-  return nodes.flatMap(node => [node, ...listDescendants(node.children)]);
+const hasLayoutListener = ({name, props}) => props.onLayout || name === 'RNCSafeAreaProvider';
+
+function listDescendants(nodes, descendants = []) {
+  for (const node of nodes) {
+    descendants.push(node);
+    listDescendants(node.children, descendants);
+  }
+  return descendants;
 }
 
 /** Stands in for Fabric's C++ side: it keeps the committed view tree and sends events to it. */
 export function createUiManager(loop) {
   const roots = new Map();
-  const totals = {commitCount: 0};
   let handleEvent;
   let eventPriority = PRIORITIES.unstable_DefaultEventPriority;
 
@@ -38,7 +43,7 @@ export function createUiManager(loop) {
   /** The views whose size has changed report it together, in one task. */
   function sendLayoutEvents() {
     const events = [];
-    for (const node of listNodes().filter(({props}) => props.onLayout || props.onInsetsChange)) {
+    for (const node of listNodes().filter(hasLayoutListener)) {
       const frame = {x: 0, y: 0, ...estimateSize(node)};
       if (!isDeepStrictEqual(frame, node.family.frame)) {
         node.family.frame = frame;
@@ -80,7 +85,6 @@ export function createUiManager(loop) {
     appendChildToSet: (childSet, child) => childSet.push(child),
     completeRoot(rootTag, childSet) {
       roots.set(rootTag, childSet);
-      totals.commitCount += 1;
       loop.postNative(sendLayoutEvents);
     },
     dispatchCommand() {},
@@ -97,5 +101,5 @@ export function createUiManager(loop) {
     },
   };
 
-  return {binding, domModule, totals, listNodes, sendInputEvent};
+  return {binding, domModule, listNodes, sendInputEvent};
 }

@@ -1,5 +1,5 @@
 import Metro from 'metro';
-import {mkdirSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join, relative} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
@@ -23,6 +23,8 @@ export async function buildBundle({entry, name, isMinified = false}) {
   }
 
   const config = Metro.mergeConfig(await Metro.loadConfig({cwd: PROJECT_DIRECTORY}), {
+    // Metro's cache key leaves out Babel's configuration, which changes the sizes.
+    cacheVersion: readFileSync(join(PROJECT_DIRECTORY, 'babel.config.js'), 'utf8'),
     reporter: {update() {}},
     serializer: {createModuleIdFactory: () => getModuleId},
   });
