@@ -30,6 +30,14 @@ async function saveNightBlue(page) {
   await pressButton(page, 'Save');
 }
 
+/** In landscape the preview already has the full height, and no button. */
+async function enlargePreview(page) {
+  const {width, height} = page.viewportSize();
+  if (width < height) {
+    await pressButton(page, 'Enlarge preview');
+  }
+}
+
 async function openImport(page) {
   await openGallery(page);
   await pressButton(page, 'Import a theme');
@@ -68,6 +76,7 @@ export const scenes = [
     page => selectOption(page, 'Image'),
     page => pressButton(page, 'Sunset'),
   ),
+  createScene('editor-enlarged', openEditor, enlargePreview),
   createScene('picker', page => openColorPicker(page, 'Accent color')),
   createScene(
     'picker-unreadable',

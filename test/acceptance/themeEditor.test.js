@@ -359,6 +359,17 @@ describe('the background', () => {
   });
 });
 
+test('the controls return as they were after the preview was enlarged', async () => {
+  await renderEditor('Frost');
+  await selectOption('Shape');
+
+  await pressButton('Enlarge preview');
+  expect(screen.queryByRole('radio', {name: 'Shape'})).toBeNull();
+  await pressButton('Show controls');
+
+  expect(screen.getByRole('radio', {name: 'Shape'})).toBeChecked();
+});
+
 test('one tap fixes text that an edit made hard to read', async () => {
   const {runtime} = await renderEditor('Frost');
   await openColorPicker('Text color');

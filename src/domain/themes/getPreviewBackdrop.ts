@@ -2,10 +2,15 @@ import {colord, type Colord} from 'colord';
 import {formatHexColor, isLightColor} from './color';
 import {getBackgroundStops, type ThemeLook} from './themeLook';
 
+/** A yellow that is darkened reads as olive, so these hues become amber. */
+const YELLOW_HUES = {min: 48, max: 85};
+const AMBER_HUE = 40;
+
 /** The hue of `source` at another saturation and lightness. A gray source stays gray. */
 function createTone(source: Colord, maxSaturation: number, lightness: number): Colord {
   const {h, s} = source.toHsl();
-  return colord({h, s: Math.min(maxSaturation, s * 2.5), l: lightness});
+  const isYellow = h >= YELLOW_HUES.min && h <= YELLOW_HUES.max;
+  return colord({h: isYellow ? AMBER_HUE : h, s: Math.min(maxSaturation, s * 2.5), l: lightness});
 }
 
 /** Greens, cyans and yellows are much brighter than other hues at the same HSL lightness. */

@@ -4,16 +4,28 @@ import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 
 interface EditorLayoutProps {
   isLandscape: boolean;
+  /** Hides the controls without resetting them. */
+  isPreviewEnlarged: boolean;
   preview: ReactNode;
   controls: ReactNode;
 }
 
 /** Gives each part a size that ignores its content, so that no control moves during a drag. */
-export function EditorLayout({isLandscape, preview, controls}: EditorLayoutProps) {
+export function EditorLayout({
+  isLandscape,
+  isPreviewEnlarged,
+  preview,
+  controls,
+}: EditorLayoutProps) {
   return (
     <View style={[styles.layout, isLandscape ? styles.landscape : CONTENT_COLUMN]}>
       <View style={[styles.preview, isLandscape && styles.landscapePreview]}>{preview}</View>
-      <View style={isLandscape ? styles.landscapeControls : styles.portraitControls}>
+      <View
+        style={[
+          isLandscape ? styles.landscapeControls : styles.portraitControls,
+          isPreviewEnlarged && styles.hidden,
+        ]}
+      >
         {controls}
       </View>
     </View>
@@ -30,4 +42,5 @@ const styles = StyleSheet.create({
   landscapePreview: {paddingBottom: SPACING.sm},
   portraitControls: {height: CONTROLS_HEIGHT, maxHeight: '54%'},
   landscapeControls: {width: '54%', maxWidth: 480},
+  hidden: {display: 'none'},
 });

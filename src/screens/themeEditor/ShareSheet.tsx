@@ -14,7 +14,7 @@ import {useDeviceAction} from '../shared/useDeviceAction';
 import {useIsLandscape} from '../shared/useIsLandscape';
 
 const MAX_QR_SIZE = 272;
-const QR_WINDOW_HEIGHT_RATIO = 0.48;
+const QR_WINDOW_HEIGHT_RATIO = 0.43;
 
 /** At least the four blank modules that scanners need around the smallest code. */
 const QUIET_ZONE_RATIO = 0.08;

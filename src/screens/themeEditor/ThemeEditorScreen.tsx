@@ -1,3 +1,5 @@
+import {useState} from 'react';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
 import {fixThemeContrast} from '../../domain/themes/fixThemeContrast';
 import {useRuntime} from '../../services/hooks';
@@ -16,12 +18,17 @@ import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 import {useThemeCommands} from './useThemeCommands';
 import {useThemeDraft} from './useThemeDraft';
 
+/** A split-screen window can be wider than it is high, yet too narrow for two columns. */
+const MIN_LANDSCAPE_WIDTH = 520;
+
 export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>) {
   const runtime = useRuntime();
   const draft = useThemeDraft(() => getInitialTheme(runtime, params));
   const commands = useThemeCommands(draft, {isImport: params.importedTheme !== undefined});
-  const isLandscape = useIsLandscape();
+  const {width} = useSafeAreaFrame();
+  const isLandscape = useIsLandscape() && width >= MIN_LANDSCAPE_WIDTH;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const [isPreviewEnlarged, setIsPreviewEnlarged] = useState(false);
   const {theme} = draft;
 
   function fixContrast() {
@@ -51,9 +58,15 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
     >
       <EditorLayout
         isLandscape={isLandscape}
+        isPreviewEnlarged={isPreviewEnlarged && !isLandscape}
         preview={
           <>
-            <EditorPreview theme={theme} isLocked={commands.isLocked} />
+            <EditorPreview
+              theme={theme}
+              isLocked={commands.isLocked}
+              isEnlarged={isPreviewEnlarged}
+              onEnlargedChange={isLandscape ? undefined : setIsPreviewEnlarged}
+            />
             {!isKeyboardVisible && theme.blur > 0 && <BlurNote />}
             {!isKeyboardVisible && <ReadabilityWarning theme={theme} onFix={fixContrast} />}
           </>

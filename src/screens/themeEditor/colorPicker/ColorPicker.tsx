@@ -1,6 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {colord, type HsvColor} from 'colord';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useIsFocused} from '@react-navigation/native';
 import {BackHandler, ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {formatHexColor} from '../../../domain/themes/color';
@@ -67,5 +67,5 @@ export function ColorPicker({title, color, onChange, onClose}: ColorPickerProps)
 const styles = StyleSheet.create({
   card: {borderRadius: RADIUS.card, overflow: 'hidden'},
   content: {flexGrow: 1, paddingBottom: SPACING.sm},
-  field: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.lg},
+  field: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
 });

@@ -79,6 +79,6 @@ export function ShadeArea({color, onChange}: ShadeAreaProps) {
 }
 
 const styles = StyleSheet.create({
-  area: {flexGrow: 1, minHeight: 88, marginHorizontal: SPACING.lg, pointerEvents: 'box-only'},
+  area: {flexGrow: 1, minHeight: 64, marginHorizontal: SPACING.lg, pointerEvents: 'box-only'},
   shades: {...StyleSheet.absoluteFill, borderRadius: RADIUS.md, overflow: 'hidden'},
 });
