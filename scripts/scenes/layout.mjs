@@ -26,6 +26,11 @@ async function searchGallery(page, query) {
   await page.getByRole('searchbox').fill(query);
 }
 
+async function openAppPicker(page) {
+  await pressButton(page, 'Add tile');
+  await page.getByRole('button', {name: /^Choose an app/}).click();
+}
+
 export const scenes = [
   createScene('canvas'),
   createScene('selected', page => getEditorTile(page, 'Flashlight').click()),
@@ -51,13 +56,25 @@ export const scenes = [
     await pressButton(page, 'Show as list');
     await getEditorTile(page, 'Music').click();
   }),
+  createScene('list-added', async page => {
+    await pressButton(page, 'Show as list');
+    await pressButton(page, 'Add tile');
+    await pressButton(page, 'Add Alarm');
+  }),
   createScene('opening', page => pressButton(page, 'Position & animation')),
   createScene('gallery', page => pressButton(page, 'Add tile')),
   createScene('gallery-search', page => searchGallery(page, 'cl')),
   createScene('gallery-no-match', page => searchGallery(page, 'zzz')),
-  createScene('app-picker', async page => {
-    await pressButton(page, 'Add tile');
-    await pressButton(page, 'Choose an app');
+  createScene('app-picker', openAppPicker),
+  createScene('app-picker-loading', openAppPicker, () => {
+    window.sidelight.phone.faults.hold('apps', 'listApps');
+  }),
+  createScene('app-picker-error', openAppPicker, () => {
+    window.sidelight.phone.faults.inject('apps', 'listApps', 'unavailable');
+  }),
+  createScene('discard', async page => {
+    await page.getByRole('radio', {name: '5 columns'}).click();
+    await pressButton(page, 'Cancel');
   }),
   createScene('empty', undefined, () => {
     const {dataStore} = window.sidelight.runtime;

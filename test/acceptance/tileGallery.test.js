@@ -87,7 +87,7 @@ test('a full panel names the tile limit', async () => {
 describe('the app picker', () => {
   test('adds the app that a search without accents finds', async () => {
     await openGallery({setUp: phone => phone.apps.install({label: 'Météo'})});
-    await pressButton('Choose an app');
+    await pressButton(/^Choose an app/);
 
     await search('Search apps', 'meteo');
     await pressControl('radio', 'Météo');
@@ -98,7 +98,7 @@ describe('the app picker', () => {
   test('loads the apps again after a failure', async () => {
     const {phone} = await openGallery();
     const clearFault = phone.faults.inject('apps', 'listApps', 'unavailable');
-    await pressButton('Choose an app');
+    await pressButton(/^Choose an app/);
     clearFault();
 
     await pressButton('Try again');

@@ -132,12 +132,33 @@ test('the canvas opens on the page of the tile that the list edited', async () =
   });
 });
 
+test('the list scrolls to a tile that was just added', async () => {
+  const page = await openEditor();
+  await pressButton(page, 'Show as list');
+  await pressButton(page, 'Add tile');
+  await pressButton(page, 'Add Alarm');
+
+  await waitUntil(async () => {
+    const row = await getCenter(getEditorTile(page, 'Alarm'));
+    const toolbar = await getCenter(page.getByRole('radiogroup', {name: 'Size of Alarm'}));
+    expect(row.y).toBeLessThan(toolbar.y);
+  });
+});
+
+test.each(['small', 'landscape'])('a 1×1 tile is a 48 dp target on a %s screen', async name => {
+  const page = await openEditor({viewport: VIEWPORTS[name]});
+
+  const {width, height} = await getEditorTile(page, 'Camera').boundingBox();
+
+  expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(48);
+});
+
 test('the app picker mounts only a window of 1,000 apps', async () => {
   const page = await openPhone({scenario: 'ready'});
   await page.evaluate(() => window.sidelight.phone.apps.installMany(1000));
   await openLayoutEditor(page);
   await pressButton(page, 'Add tile');
-  await pressButton(page, 'Choose an app');
+  await page.getByRole('button', {name: /^Choose an app/}).click();
   await page.getByRole('radio', {name: 'App 0001'}).waitFor();
 
   expect(await page.getByRole('radio', {name: /^App \d/}).count()).toBeLessThan(60);

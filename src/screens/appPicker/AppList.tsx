@@ -1,12 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ChoiceRow} from '../../components/ChoiceRow';
-import {EmptyState} from '../../components/EmptyState';
 import type {InstalledApp} from '../../device/Apps';
 import {filterBySearch} from '../../domain/search';
 import {SPACING} from '../../theme/dimensions';
 import {AppIcon} from './AppIcon';
+import {ListMessage} from './ListMessage';
 import type {ListedApp} from './useInstalledApps';
 
 export interface AppSelectionProps {
@@ -41,14 +41,10 @@ export function AppList({
   }, [apps, query, isGamesFirst]);
 
   if (matchingApps.length === 0) {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
-        {apps.length === 0 ? (
-          <EmptyState icon="grid" title="No apps yet" message="Apps you install appear here." />
-        ) : (
-          <EmptyState icon="search" title="No apps found" message="Try a different name." />
-        )}
-      </ScrollView>
+    return apps.length === 0 ? (
+      <ListMessage icon="grid" title="No apps yet" message="Apps you install appear here." />
+    ) : (
+      <ListMessage icon="search" title="No apps found" message="Try a different name." />
     );
   }
   return (
@@ -74,4 +70,4 @@ export function AppList({
   );
 }
 
-const styles = StyleSheet.create({empty: {flexGrow: 1}, content: {paddingBottom: SPACING.sm}});
+const styles = StyleSheet.create({content: {paddingBottom: SPACING.sm}});

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
 import {SearchField} from '../../components/SearchField';
 import {useColors} from '../../theme/ColorsContext';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {AppList, type AppSelectionProps} from './AppList';
+import {ListMessage} from './ListMessage';
 import {useInstalledApps} from './useInstalledApps';
 
 /**
@@ -25,7 +25,7 @@ export function AppPicker(selectionProps: AppSelectionProps) {
         <ActivityIndicator aria-label="Loading apps" color={colors.text} style={styles.spinner} />
       )}
       {installed.status === 'error' && (
-        <EmptyState
+        <ListMessage
           icon="alert-circle"
           title="Couldn't load your apps"
           message="Android didn't return the list of apps."

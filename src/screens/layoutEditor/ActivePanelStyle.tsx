@@ -8,7 +8,7 @@ import {useActiveTheme} from '../../services/activeTheme';
 
 interface ActivePanelStyleProps {
   grid: Grid;
-  /** Defaults to the real panel's width when the phone is upright. */
+  /** Defaults to the real panel's width in this window. */
   width?: number;
   children: ReactNode;
 }
@@ -22,7 +22,7 @@ export function ActivePanelStyle({grid, width, children}: ActivePanelStyleProps)
     <PanelStyleProvider
       theme={theme}
       grid={grid}
-      width={width ?? getPanelWidth(Math.min(windowSize.width, windowSize.height))}
+      width={width ?? getPanelWidth(windowSize.width)}
       hasWindowBlur={hasWindowBlur}
     >
       {children}

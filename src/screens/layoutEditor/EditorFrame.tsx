@@ -1,7 +1,13 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useColors} from '../../theme/ColorsContext';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {StackScreen} from '../shared/StackScreen';
+import {useEditorWindow} from './useEditorWindow';
+
+const TITLE = 'Layout';
+const SIDEBAR_WIDTH = 380;
 
 interface EditorFrameProps {
   actions: ReactNode;
@@ -12,35 +18,48 @@ interface EditorFrameProps {
 }
 
 export function EditorFrame({actions, topControls, bottomControls, children}: EditorFrameProps) {
-  const {width, height} = useWindowDimensions();
-  const isLandscape = width > height;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const {hasTwoColumns} = useEditorWindow();
 
+  if (!hasTwoColumns) {
+    return (
+      <StackScreen title={TITLE} actions={actions} footer={bottomControls} isScrollable={false}>
+        <View style={styles.column}>
+          {topControls}
+          <View style={styles.fill}>{children}</View>
+        </View>
+      </StackScreen>
+    );
+  }
+
+  // The app bar spans only the controls, which leaves the window's whole height to `children`.
+  const stageMargins = {
+    marginTop: insets.top + SPACING.xs,
+    marginBottom: insets.bottom + SPACING.xs,
+    marginRight: insets.right + GUTTER,
+  };
   return (
-    <StackScreen
-      title="Layout"
-      actions={actions}
-      footer={!isLandscape && bottomControls}
-      isScrollable={false}
-    >
-      <View style={[styles.body, isLandscape ? styles.landscape : styles.portrait]}>
-        {!isLandscape && topControls}
-        <View style={styles.stage}>{children}</View>
-        {isLandscape && (
-          <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
-            {topControls}
-            {bottomControls}
-          </ScrollView>
-        )}
+    <View style={[styles.columns, {backgroundColor: colors.background}]}>
+      <View style={[styles.sidebar, {flexBasis: insets.left + SIDEBAR_WIDTH}]}>
+        <SafeAreaInsetsContext value={{...insets, right: 0}}>
+          <StackScreen title={TITLE} actions={actions}>
+            <View style={styles.controls}>
+              {topControls}
+              {bottomControls}
+            </View>
+          </StackScreen>
+        </SafeAreaInsetsContext>
       </View>
-    </StackScreen>
+      <View style={[styles.fill, stageMargins]}>{children}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: {flex: 1, paddingHorizontal: GUTTER},
-  portrait: {...CONTENT_COLUMN, gap: SPACING.sm},
-  landscape: {flexDirection: 'row', gap: GUTTER, paddingBottom: SPACING.sm},
-  stage: {flex: 1},
-  sidebar: {flexGrow: 0, width: '50%', maxWidth: 360},
-  sidebarContent: {gap: SPACING.sm},
+  fill: {flex: 1},
+  column: {...CONTENT_COLUMN, flex: 1, gap: SPACING.sm, paddingHorizontal: GUTTER},
+  columns: {flex: 1, flexDirection: 'row'},
+  sidebar: {maxWidth: '57%'},
+  controls: {gap: SPACING.sm},
 });

@@ -17,7 +17,9 @@ import {GridSelector} from './GridSelector';
 import {TileList} from './list/TileList';
 import {OpeningControls} from './opening/OpeningControls';
 import {OpeningPreview} from './opening/OpeningPreview';
-import {TileToolbar} from './TileToolbar';
+import {LayoutToolbar} from './toolbar/LayoutToolbar';
+import {TileToolbar} from './toolbar/TileToolbar';
+import {useEditorWindow} from './useEditorWindow';
 import {useLayoutEditor} from './useLayoutEditor';
 
 type EditorView = 'canvas' | 'list' | 'opening';
@@ -31,6 +33,8 @@ export function LayoutEditorScreen() {
   const {discardDialog, leaveScreen} = useDiscardGuard(editor.hasChanges);
   const [view, setView] = useState<EditorView>('canvas');
   const [isGalleryOpen, setIsGalleryOpen] = useState(false);
+  const {isCompact, hasTwoColumns} = useEditorWindow();
+  const isGridInToolbar = isCompact && !hasTwoColumns;
   const openGallery = () => setIsGalleryOpen(true);
 
   function saveDraft() {
@@ -50,37 +54,47 @@ export function LayoutEditorScreen() {
     return view === 'list' ? <TileList editor={editor} /> : <LayoutCanvas editor={editor} />;
   }
 
+  function renderToolbar() {
+    if (view === 'opening') {
+      return <OpeningControls editor={editor} onClose={() => setView('canvas')} />;
+    }
+    return editor.selectedTile ? (
+      <TileToolbar editor={editor} tile={editor.selectedTile} onAddTile={openGallery} />
+    ) : (
+      <LayoutToolbar
+        editor={editor}
+        hasGridSelector={isGridInToolbar}
+        onAddTile={openGallery}
+        onEditOpening={() => setView('opening')}
+      />
+    );
+  }
+
   return (
-    <EditorFrame
-      actions={
-        <EditorActions
-          editor={editor}
-          isListShown={view === 'list'}
-          onToggleList={() => setView(view === 'list' ? 'canvas' : 'list')}
-        />
-      }
-      topControls={view !== 'opening' && <GridSelector editor={editor} />}
-      bottomControls={
-        <>
-          {view === 'opening' ? (
-            <OpeningControls editor={editor} onClose={() => setView('canvas')} />
-          ) : (
-            <TileToolbar
-              editor={editor}
-              onAddTile={openGallery}
-              onEditOpening={() => setView('opening')}
-            />
-          )}
-          <ButtonRow>
-            <Button title="Cancel" onPress={navigation.goBack} />
-            <Button title="Save" variant="filled" onPress={saveDraft} />
-          </ButtonRow>
-        </>
-      }
-    >
-      <ActivePanelStyle grid={editor.layout}>{renderView()}</ActivePanelStyle>
+    <>
+      <EditorFrame
+        actions={
+          <EditorActions
+            editor={editor}
+            isListShown={view === 'list'}
+            onToggleList={() => setView(view === 'list' ? 'canvas' : 'list')}
+          />
+        }
+        topControls={view !== 'opening' && !isGridInToolbar && <GridSelector editor={editor} />}
+        bottomControls={
+          <>
+            {renderToolbar()}
+            <ButtonRow>
+              <Button title="Cancel" onPress={navigation.goBack} />
+              <Button title="Save" variant="filled" onPress={saveDraft} />
+            </ButtonRow>
+          </>
+        }
+      >
+        <ActivePanelStyle grid={editor.layout}>{renderView()}</ActivePanelStyle>
+      </EditorFrame>
       {isGalleryOpen && <AddTileSheet editor={editor} onClose={() => setIsGalleryOpen(false)} />}
       {discardDialog}
-    </EditorFrame>
+    </>
   );
 }

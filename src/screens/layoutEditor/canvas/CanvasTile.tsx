@@ -28,18 +28,23 @@ export function CanvasTile({editor, tile, isLifted, isSelected}: CanvasTileProps
       {translateY: withSpring(top, SPRINGS.large)},
     ],
   }));
+  // The touch target includes the gaps, since the canvas shrinks the tile.
+  const {gap} = metrics;
+  const targetFrame = {width: width + gap, height: height + gap, margin: -gap / 2};
 
   return (
-    <Animated.View style={[styles.cell, {width, height}, positionStyle]}>
+    <Animated.View style={[styles.cell, targetFrame, positionStyle]}>
       <PressTarget
         {...getTileControlProps(editor, tile, getPageIndex(tile, metrics))}
-        style={styles.fill}
+        style={[styles.fill, {padding: gap / 2}]}
       >
-        <View style={[styles.fill, isLifted && styles.hidden]}>
-          <TileFace tile={tile} />
+        <View style={styles.fill}>
+          <View style={[styles.fill, isLifted && styles.hidden]}>
+            <TileFace tile={tile} />
+          </View>
+          {(isLifted || isSelected) && <TileOutline tile={tile} isDashed={isLifted} />}
         </View>
       </PressTarget>
-      {(isLifted || isSelected) && <TileOutline tile={tile} isDashed={isLifted} />}
     </Animated.View>
   );
 }

@@ -8,14 +8,18 @@ import {PanelGrid} from '../../../panel/PanelGrid';
 import {type Fit, ScaleToFit} from '../../../panel/ScaleToFit';
 import {RADIUS, SPACING} from '../../../theme/dimensions';
 import {Backdrop} from '../Backdrop';
+import {useEditorWindow} from '../useEditorWindow';
 import type {LayoutEditor} from '../useLayoutEditor';
 import {CanvasTile} from './CanvasTile';
 import {FreeCells} from './FreeCells';
 import {LiftedTile} from './LiftedTile';
 import {PAGE_TAB_WIDTH, PageTab} from './PageTab';
+import {TilesOnlyPanel} from './TilesOnlyPanel';
 import {useTileDrag} from './useTileDrag';
 
 export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
+  const {isCompact} = useEditorWindow();
+  const Surface = isCompact ? TilesOnlyPanel : Panel;
   const [fit, setFit] = useState<Fit>({scale: 1, left: 0, top: 0});
   const [gridTop, setGridTop] = useState(0);
   const {gesture, corner, liftedTile, isDragging, tiles, pageIndex, pageCount} = useTileDrag(
@@ -57,8 +61,11 @@ export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
             onPress={() => editor.selectTile(null)}
             style={StyleSheet.absoluteFill}
           />
-          <ScaleToFit onFit={setFit} style={styles.panelArea}>
-            <Panel>
+          <ScaleToFit
+            onFit={setFit}
+            style={[styles.panelArea, isCompact && styles.compactPanelArea]}
+          >
+            <Surface>
               <View onLayout={event => setGridTop(event.nativeEvent.layout.y)}>
                 <PanelGrid
                   tiles={editor.layout.tiles}
@@ -73,7 +80,7 @@ export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
                   ))}
                 </PanelGrid>
               </View>
-            </Panel>
+            </Surface>
             {liftedTile && (
               <LiftedTile
                 tile={liftedTile}
@@ -114,4 +121,5 @@ const styles = StyleSheet.create({
     marginHorizontal: PAGE_TAB_WIDTH + 6,
     pointerEvents: 'box-none',
   },
+  compactPanelArea: {marginVertical: SPACING.xs},
 });

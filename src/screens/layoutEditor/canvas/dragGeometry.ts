@@ -31,10 +31,17 @@ export function toPagePoint({x, y}: Point, fit: Fit, gridTop: number): Point {
   return {x: (x - fit.left) / fit.scale, y: (y - fit.top) / fit.scale - gridTop};
 }
 
-export function findTileAt({x, y}: Point, tiles: readonly PageTile[]): PageTile | undefined {
+/** A point in a gap belongs to the nearer tile. */
+export function findTileAt(
+  {x, y}: Point,
+  tiles: readonly PageTile[],
+  gap: number,
+): PageTile | undefined {
   'worklet';
   return tiles.find(
-    ({left, top, width, height}) => x >= left && x <= left + width && y >= top && y <= top + height,
+    ({left, top, width, height}) =>
+      Math.abs(left + width / 2 - x) <= (width + gap) / 2 &&
+      Math.abs(top + height / 2 - y) <= (height + gap) / 2,
   );
 }
 

@@ -45,7 +45,7 @@ export function useDragGesture(options: DragGestureOptions) {
     onActivate: event => {
       'worklet';
       const finger = toPagePoint(event, fit, gridTop);
-      const tile = findTileAt(finger, tiles);
+      const tile = findTileAt(finger, tiles, metrics.gap);
       if (tile) {
         const start = {x: tile.left, y: tile.top};
         const hover: Hover = {...computeHover(tile, start, finger, metrics), pageStep: 0};

@@ -44,7 +44,13 @@ export function TileGallery({editor, onPressTile, onShowAllApps}: TileGalleryPro
       >
         {query === '' && (
           <RowGroup>
-            <Row icon="grid" title="Choose an app" hasChevron onPress={onShowAllApps} />
+            <Row
+              icon="grid"
+              title="Choose an app"
+              subtitle="Open any app from your panel"
+              hasChevron
+              onPress={onShowAllApps}
+            />
           </RowGroup>
         )}
         <ActivePanelStyle grid={grid} width={width}>

@@ -1,15 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {Text} from '../../../components/Text';
-import {SPACING} from '../../../theme/dimensions';
+import {useColors} from '../../../theme/ColorsContext';
+import {RADIUS, SPACING} from '../../../theme/dimensions';
 
 export function PageHeading({pageIndex, isNewPage}: {pageIndex: number; isNewPage: boolean}) {
+  const colors = useColors();
+
   return (
     <View style={styles.heading}>
       {isNewPage ? (
-        <Text variant="caption" tone="secondary" style={styles.hint}>
-          Drag a tile below this line to start a new page
-        </Text>
+        <View style={[styles.dropArea, {borderColor: colors.outline}]}>
+          <Text variant="caption" tone="secondary" style={styles.hint}>
+            Drag a tile past here to start a new page
+          </Text>
+        </View>
       ) : (
         <SectionTitle>{`Page ${pageIndex + 1}`}</SectionTitle>
       )}
@@ -19,5 +24,6 @@ export function PageHeading({pageIndex, isNewPage}: {pageIndex: number; isNewPag
 
 const styles = StyleSheet.create({
   heading: {paddingTop: SPACING.sm},
-  hint: {padding: SPACING.lg, textAlign: 'center'},
+  dropArea: {padding: SPACING.lg, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS.card},
+  hint: {textAlign: 'center'},
 });

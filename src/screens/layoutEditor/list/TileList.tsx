@@ -12,10 +12,15 @@ import {
   type LayoutRow,
   listLayoutRows,
 } from '../../../domain/layoutEditing/layoutRows';
+import {RADIUS} from '../../../theme/dimensions';
 import {SPRINGS} from '../../../theme/motion';
 import type {LayoutEditor} from '../useLayoutEditor';
 import {PageHeading} from './PageHeading';
 import {TileRow} from './TileRow';
+import {useScrollToRow} from './useScrollToRow';
+
+/** More than Android's touch slop. Otherwise the library's drag can take a swipe from the list. */
+const DRAG_ACTIVATION_DISTANCE = 12;
 
 interface KeyedRow extends LayoutRow {
   key: string;
@@ -35,6 +40,9 @@ export function TileList({editor}: {editor: LayoutEditor}) {
     () => listLayoutRows(layout).map(row => ({...row, key: `${keyVersion}:${row.id}`})),
     [layout, keyVersion],
   );
+  const scrollProps = useScrollToRow<KeyedRow>(
+    rows.findIndex(row => row.id === editor.selectedTile?.id),
+  );
 
   function dropRow({data: droppedRows, from, to}: DragEndParams<KeyedRow>) {
     const tile = droppedRows[to]?.tile;
@@ -52,11 +60,14 @@ export function TileList({editor}: {editor: LayoutEditor}) {
     if (!tile) {
       return <PageHeading pageIndex={pageIndex} isNewPage={pageIndex === editor.pageCount} />;
     }
+    const rowIndex = rows.findIndex(row => row.id === tile.id);
     return (
       <TileRow
         editor={editor}
         tile={tile}
         pageIndex={pageIndex}
+        isFirstOnPage={!rows[rowIndex - 1]?.tile}
+        isLastOnPage={!rows[rowIndex + 1]?.tile}
         isLifted={isActive}
         onLift={drag}
       />
@@ -65,19 +76,24 @@ export function TileList({editor}: {editor: LayoutEditor}) {
 
   return (
     <DraggableFlatList
+      {...scrollProps}
       data={rows}
       keyExtractor={row => row.key}
       renderItem={renderRow}
       initialNumToRender={12}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={SPRINGS.sheet}
       onDragBegin={() => performHaptic('dragStart')}
       onPlaceholderIndexChange={() => performHaptic('tick')}
       onRelease={() => performHaptic('drop')}
       onDragEnd={dropRow}
-      containerStyle={styles.fill}
+      containerStyle={styles.container}
       style={styles.fill}
     />
   );
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({
+  container: {flex: 1, borderRadius: RADIUS.card, overflow: 'hidden'},
+  fill: {flex: 1},
+});

@@ -17,21 +17,40 @@ interface TileRowProps {
   editor: LayoutEditor;
   tile: TilePlacement;
   pageIndex: number;
+  isFirstOnPage: boolean;
+  isLastOnPage: boolean;
   isLifted: boolean;
   onLift(): void;
 }
 
-export function TileRow({editor, tile, pageIndex, isLifted, onLift}: TileRowProps) {
+export function TileRow({
+  editor,
+  tile,
+  pageIndex,
+  isFirstOnPage,
+  isLastOnPage,
+  isLifted,
+  onLift,
+}: TileRowProps) {
   const colors = useColors();
   const app = findTileApp(tile, editor.installedApps);
   const isSelected = editor.selectedTile?.id === tile.id;
+  const isOutlined = isLifted || isSelected;
   const surfaceStyle = {
     backgroundColor: isLifted ? colors.raised : colors.surface,
-    borderColor: isLifted || isSelected ? colors.accent : colors.surface,
+    borderColor: isOutlined ? colors.accent : colors.surface,
   };
 
   return (
-    <View style={[styles.row, surfaceStyle, isLifted && styles.lifted]}>
+    <View
+      style={[
+        styles.row,
+        surfaceStyle,
+        (isFirstOnPage || isOutlined) && styles.roundTop,
+        (isLastOnPage || isOutlined) && styles.roundBottom,
+        isLifted && styles.lifted,
+      ]}
+    >
       <PressTarget
         {...getTileControlProps(editor, tile, pageIndex)}
         rippleColor={colors.fillStrong}
@@ -59,10 +78,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     marginBottom: 2,
     borderWidth: 1.5,
-    borderRadius: RADIUS.md,
+    borderRadius: RADIUS.inner,
     overflow: 'hidden',
     userSelect: 'none',
   },
+  roundTop: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
+  roundBottom: {borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card},
   lifted: {boxShadow: '0 6px 16px rgba(0, 0, 0, 0.25)'},
   main: {flex: 1},
   grip: {width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center'},

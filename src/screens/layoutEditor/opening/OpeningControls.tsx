@@ -53,6 +53,6 @@ export function OpeningControls({editor: {draft, editDraft}, onClose}: OpeningCo
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.xs},
+  row: {flexDirection: 'row', gap: SPACING.xs, marginRight: -SPACING.xs},
   position: {flex: 1},
 });
