@@ -10,6 +10,12 @@ const WEEK = [
   ['night', '22:30', EVERY_DAY],
 ];
 
+const OWN_PROFILES = [
+  ['Gym', 'dumbbell'],
+  ['Long drive to the grandparents', 'car'],
+  ['Reading', 'book-open'],
+];
+
 const press = (page, name, role = 'button') => page.getByRole(role, {name}).last().click();
 const openTab = page => press(page, 'Profiles', 'tab');
 
@@ -29,6 +35,26 @@ function storeWeek(page) {
   }, schedules);
 }
 
+function storeOwnProfiles(page) {
+  const profiles = OWN_PROFILES.map(([name, icon], index) => ({
+    id: `own-${index}`,
+    name,
+    icon,
+    builtIn: false,
+    ringMode: 'vibrate',
+    brightness: 100,
+    dnd: 'off',
+    rotation: 'off',
+    themeId: null,
+    createdAt: new Date(index).toISOString(),
+  }));
+  return page.evaluate(items => {
+    const {dataStore} = window.sidelight.runtime;
+    dataStore.commit({profiles: items});
+    dataStore.updateSettings({activeProfileId: 'own-1'});
+  }, profiles);
+}
+
 async function openWeek(page) {
   await storeWeek(page);
   await openTab(page);
@@ -45,6 +71,16 @@ const revokeDndAccess = page =>
 const sceneSteps = {
   empty: openTab,
   week: openWeek,
+  async 'long-names'(page) {
+    await storeOwnProfiles(page);
+    await openTab(page);
+    await page.getByRole('button', {name: /^Apply for a while/}).scrollIntoViewIfNeeded();
+  },
+  async 'needs-access'(page) {
+    await revokeDndAccess(page);
+    await openWeek(page);
+    await page.getByRole('button', {name: /^Add a schedule/}).scrollIntoViewIfNeeded();
+  },
   'home-chip': storeWeek,
   async chooser(page) {
     await storeWeek(page);
@@ -102,4 +138,5 @@ const sceneSteps = {
 export const scenes = [
   ...Object.entries(sceneSteps).map(([name, run]) => ({name, scenario: 'ready', run})),
   {name: 'panel-chips', scenario: 'panel', run: page => press(page, 'Work profile')},
+  {name: 'panel-many-chips', scenario: 'panel', run: storeOwnProfiles},
 ];

@@ -1,8 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import {Icon} from '../components/Icon';
 import {useHaptics} from '../components/useHaptics';
 import type {Profile} from '../domain/profile';
-import {useData, useRuntime} from '../services/hooks';
+import {useRuntime} from '../services/hooks';
 import {pressProfileChip} from '../services/profiles/pressProfileChip';
 import {MIN_TOUCH_SIZE} from '../theme/dimensions';
 import {usePanelStyle} from './PanelStyleContext';
@@ -14,15 +14,22 @@ import {usePanelActions} from './usePanelActions';
 /** The panel width, per unit of text scale, at which the four built-in chips fit with icons. */
 const MIN_WIDTH_FOR_ICONS = 296;
 
-export function ProfileChip({profile}: {profile: Profile}) {
+interface ProfileChipProps {
+  profile: Profile;
+  isActive: boolean;
+  /** For a row that scrolls anyway, where no chip has to be squeezed. */
+  isRoomy: boolean;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+export function ProfileChip({profile, isActive, isRoomy, onLayout}: ProfileChipProps) {
   const runtime = useRuntime();
   const style = usePanelStyle();
   const {report} = usePanelActions();
   const performHaptic = useHaptics();
-  const isActive = useData(({settings}) => settings.activeProfileId === profile.id);
   const {palette, metrics} = style;
   const color = isActive ? palette.onAccent : palette.text;
-  const hasIcon = metrics.width >= MIN_WIDTH_FOR_ICONS * metrics.textScale;
+  const hasIcon = isRoomy || metrics.width >= MIN_WIDTH_FOR_ICONS * metrics.textScale;
 
   function applyProfile() {
     performHaptic('toggle');
@@ -35,9 +42,10 @@ export function ProfileChip({profile}: {profile: Profile}) {
       aria-selected={isActive}
       pressedScale={0.94}
       onPress={applyProfile}
+      onLayout={onLayout}
       style={styles.target}
     >
-      <View style={[styles.pill, getControlStyle(style, isActive)]}>
+      <View style={[styles.pill, isRoomy && styles.roomyPill, getControlStyle(style, isActive)]}>
         {hasIcon && <Icon name={profile.icon} size={13} color={color} />}
         <PanelText
           variant="label"
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 6,
   },
+  roomyPill: {gap: 6, paddingHorizontal: 14},
   name: {flexShrink: 1},
   activeName: {fontWeight: '700'},
 });

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useCenteredSelection} from '../components/useCenteredSelection';
 import {listProfiles} from '../domain/profile';
 import {useData} from '../services/hooks';
 import {usePanelStyle} from './PanelStyleContext';
@@ -16,13 +17,18 @@ export function ProfileChips() {
   const storedProfiles = useData(({profiles}) => profiles);
   const profiles = useMemo(() => listProfiles(storedProfiles), [storedProfiles]);
   const shownProfiles = isPreview ? profiles.slice(0, MAX_PREVIEW_CHIP_COUNT) : profiles;
+  const activeProfileId = useData(({settings}) => settings.activeProfileId);
+  const {scrollViewRef, onViewportLayout, onItemLayout} = useCenteredSelection(activeProfileId);
+  const isRoomy = profiles.some(profile => !profile.builtIn);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       scrollEnabled={!isPreview}
       showsHorizontalScrollIndicator={false}
       overScrollMode="never"
+      onLayout={onViewportLayout}
       style={styles.scrollView}
     >
       <View
@@ -31,7 +37,13 @@ export function ProfileChips() {
         style={[styles.row, {minWidth: metrics.width, paddingHorizontal: metrics.padding}]}
       >
         {shownProfiles.map(profile => (
-          <ProfileChip key={profile.id} profile={profile} />
+          <ProfileChip
+            key={profile.id}
+            profile={profile}
+            isActive={profile.id === activeProfileId}
+            isRoomy={isRoomy}
+            onLayout={event => onItemLayout(profile.id, event)}
+          />
         ))}
       </View>
     </ScrollView>

@@ -37,7 +37,7 @@ export function ProfileChooserSheet({initialMinutes, onApply, onClose}: ProfileC
         footnote={
           isTimed
             ? `Your current settings return in ${formatDuration(durationMinutes)}.`
-            : 'It stays until you or a schedule switch.'
+            : 'Stays on until you switch or a schedule starts.'
         }
         onSelect={profileId => {
           onClose();

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Chip} from '../../../components/Chip';
 import {PressTarget} from '../../../components/PressTarget';
 import {Text} from '../../../components/Text';
@@ -7,6 +8,9 @@ import {DAY_PRESETS, findDayPreset, listWeekdays} from '../../../domain/profiles
 import {useColors} from '../../../theme/ColorsContext';
 import {GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../theme/dimensions';
 import {useClockFormat} from '../useClockFormat';
+
+/** Seven targets and a margin. A narrower screen shows the days in rows of four and three. */
+const MIN_WIDTH_FOR_ONE_ROW = 7 * MIN_TOUCH_SIZE + 2 * SPACING.xs;
 
 interface DayPickerProps {
   days: readonly number[];
@@ -17,6 +21,7 @@ interface DayPickerProps {
 export function DayPicker({days, error, onChange}: DayPickerProps) {
   const colors = useColors();
   const {firstWeekday} = useClockFormat();
+  const hasTwoRows = useSafeAreaFrame().width < MIN_WIDTH_FOR_ONE_ROW;
 
   function renderDay(day: number) {
     const isSelected = days.includes(day);
@@ -48,7 +53,7 @@ export function DayPicker({days, error, onChange}: DayPickerProps) {
 
   return (
     <View style={styles.container}>
-      <View role="group" aria-label="Days" style={styles.days}>
+      <View role="group" aria-label="Days" style={[styles.days, hasTwoRows && styles.twoRows]}>
         {listWeekdays(firstWeekday).map(renderDay)}
       </View>
       {error !== undefined && (
@@ -73,17 +78,17 @@ export function DayPicker({days, error, onChange}: DayPickerProps) {
 const styles = StyleSheet.create({
   // Seven targets and three chips need most of the gutters on a narrow phone.
   container: {gap: SPACING.xs, marginHorizontal: SPACING.xs - GUTTER},
-  days: {flexDirection: 'row', justifyContent: 'center'},
+  days: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center'},
+  twoRows: {maxWidth: 5 * MIN_TOUCH_SIZE, alignSelf: 'center', columnGap: SPACING.sm},
   day: {
-    flex: 1,
-    maxWidth: MIN_TOUCH_SIZE,
+    width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
   disc: {
-    width: '84%',
-    aspectRatio: 1,
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -6,6 +6,8 @@ import type {IconName} from '../../../domain/icon';
 import {useColors} from '../../../theme/ColorsContext';
 import {SPACING} from '../../../theme/dimensions';
 
+export const LEAVE_OPTION = {value: 'leave', title: 'Leave'} as const;
+
 interface SettingChoiceProps<Value> {
   icon: IconName;
   title: string;

@@ -1,16 +1,12 @@
-import {View} from 'react-native';
 import {RowGroup} from '../../../components/RowGroup';
-import {SliderRow} from '../../../components/SliderRow';
 import type {ProfileSettings} from '../../../domain/profile';
 import {RING_MODE_NAMES} from '../../../domain/profiles/describeProfile';
 import {SETTING_NAMES} from '../../../domain/profiles/describeReport';
 import {RING_MODES} from '../../../domain/sound';
-import {SettingChoice} from './SettingChoice';
+import {BrightnessField} from './BrightnessField';
+import {LEAVE_OPTION, SettingChoice} from './SettingChoice';
 import {ThemeField} from './ThemeField';
 
-const DEFAULT_BRIGHTNESS = 50;
-
-const LEAVE_OPTION = {value: 'leave', title: 'Leave'} as const;
 const RING_MODE_OPTIONS = [
   LEAVE_OPTION,
   ...RING_MODES.map(value => ({value, title: RING_MODE_NAMES[value]})),
@@ -20,7 +16,6 @@ const SWITCH_OPTIONS = [
   {value: 'on', title: 'On'},
   {value: 'off', title: 'Off'},
 ] as const;
-const BRIGHTNESS_OPTIONS = [LEAVE_OPTION, {value: 'set', title: 'Set'}] as const;
 
 interface SettingFieldsProps {
   profile: ProfileSettings;
@@ -44,29 +39,10 @@ export function SettingFields({profile, onChange}: SettingFieldsProps) {
         value={profile.dnd}
         onChange={dnd => onChange({dnd})}
       />
-      <View>
-        <SettingChoice
-          icon="sun"
-          title={SETTING_NAMES.brightness}
-          options={BRIGHTNESS_OPTIONS}
-          value={profile.brightness === null ? 'leave' : 'set'}
-          onChange={choice =>
-            onChange({
-              brightness: choice === 'set' ? (profile.brightness ?? DEFAULT_BRIGHTNESS) : null,
-            })
-          }
-        />
-        {profile.brightness !== null && (
-          <SliderRow
-            title="Brightness level"
-            unit="%"
-            min={0}
-            max={100}
-            value={profile.brightness}
-            onChange={brightness => onChange({brightness})}
-          />
-        )}
-      </View>
+      <BrightnessField
+        brightness={profile.brightness}
+        onChange={brightness => onChange({brightness})}
+      />
       <SettingChoice
         icon="rotate-cw"
         title={SETTING_NAMES.rotation}

@@ -42,7 +42,6 @@ export function TimeUnitField({
           inputMode="numeric"
           maxLength={2}
           selectTextOnFocus
-          disableFullscreenUI
           allowFontScaling={false}
           cursorColor={colors.accent}
           onChangeText={onChangeText}
