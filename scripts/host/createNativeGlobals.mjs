@@ -1,5 +1,5 @@
 import {createRequire} from 'node:module';
-import {WINDOW_SIZE} from './estimateSize.mjs';
+import {WINDOW_SIZE} from './estimateLayout.mjs';
 
 const ANIMATION_MS = 250;
 

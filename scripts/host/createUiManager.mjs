@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {estimateSize} from './estimateSize.mjs';
+import {estimateSize, visitFrames} from './estimateLayout.mjs';
 
 const INSETS = {top: 24, right: 0, bottom: 16, left: 0};
 
@@ -26,7 +26,8 @@ export function createUiManager(loop) {
   let handleEvent;
   let eventPriority = PRIORITIES.unstable_DefaultEventPriority;
 
-  const listNodes = () => listDescendants([...roots.values()].flat());
+  const listRootNodes = () => [...roots.values()].flat();
+  const listNodes = () => listDescendants(listRootNodes());
 
   function dispatchEvent({family}, type, payload) {
     handleEvent(family.instanceHandle, type, {target: family.tag, ...payload});
@@ -43,8 +44,7 @@ export function createUiManager(loop) {
   /** The views whose size has changed report it together, in one task. */
   function sendLayoutEvents() {
     const events = [];
-    for (const node of listNodes().filter(hasLayoutListener)) {
-      const frame = {x: 0, y: 0, ...estimateSize(node)};
+    visitFrames({props: {}, children: listRootNodes()}, hasLayoutListener, (node, frame) => {
       if (!isDeepStrictEqual(frame, node.family.frame)) {
         node.family.frame = frame;
         events.push(
@@ -53,7 +53,7 @@ export function createUiManager(loop) {
             : [node, 'topInsetsChange', {frame, insets: INSETS}],
         );
       }
-    }
+    });
     if (events.length > 0) {
       loop.postScript(() => events.forEach(event => dispatchEvent(...event)));
     }

@@ -33,3 +33,27 @@ export function estimateSize(node) {
     height: flex > 0 && !Number.isFinite(height) ? WINDOW_SIZE.height : estimateHeight(node),
   };
 }
+
+function estimateContentWidth({props, children}) {
+  return Number.isFinite(props.width)
+    ? props.width
+    : Math.max(0, ...children.map(estimateContentWidth));
+}
+
+/**
+ * Calls `visit(node, frame)` for each view that `isIncluded`. In a row such views follow each
+ * other, each as wide as its content.
+ */
+export function visitFrames(parent, isIncluded, visit) {
+  const isRow = parent.props.flexDirection === 'row';
+  let x = 0;
+  for (const node of parent.children) {
+    if (isIncluded(node)) {
+      const size = estimateSize(node);
+      const width = (isRow && estimateContentWidth(node)) || size.width;
+      visit(node, {x, y: 0, width, height: size.height});
+      x += isRow ? width : 0;
+    }
+    visitFrames(node, isIncluded, visit);
+  }
+}
