@@ -1,5 +1,6 @@
 import {type ReactNode, useEffect, useMemo, useState} from 'react';
 import {type LayoutRectangle, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Deferred} from '../components/Deferred';
 
 /** `left` and `top` locate the scaled content in the parent of the `ScaleToFit`. */
 export interface Fit {
@@ -56,7 +57,7 @@ export function ScaleToFit({children, style, onFit}: ScaleToFitProps) {
         style={[styles.content, placement]}
         onLayout={event => setContent(event.nativeEvent.layout)}
       >
-        {children}
+        <Deferred>{children}</Deferred>
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Deferred} from '../../components/Deferred';
 import {IconButton} from '../../components/IconButton';
 import {RowGroup} from '../../components/RowGroup';
 import {TabScreen} from '../shared/TabScreen';
@@ -32,7 +33,9 @@ export function ProfilesScreen() {
         ))}
         <TimedApplyRow actions={actions} />
       </RowGroup>
-      <ScheduleOverview />
+      <Deferred>
+        <ScheduleOverview />
+      </Deferred>
       {actions.resultSheet}
     </TabScreen>
   );

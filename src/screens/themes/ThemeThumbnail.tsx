@@ -1,5 +1,6 @@
 import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Deferred} from '../../components/Deferred';
 import {useDevice} from '../../device/DeviceContext';
 import type {Theme} from '../../domain/theme';
 import {getPreviewBackdrop} from '../../domain/themes/getPreviewBackdrop';
@@ -42,7 +43,9 @@ export const ThemeThumbnail = memo(function Thumbnail({theme, size}: ThemeThumbn
       <PanelStyleProvider theme={scaledTheme} grid={THUMBNAIL_GRID} width={panelSize} hasWindowBlur>
         <View style={{width: panelSize, height: panelSize}}>
           <PanelBackground />
-          <ThumbnailTiles panelSize={panelSize} />
+          <Deferred>
+            <ThumbnailTiles panelSize={panelSize} />
+          </Deferred>
         </View>
       </PanelStyleProvider>
     </View>

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {Deferred} from '../../../components/Deferred';
 import {Icon} from '../../../components/Icon';
 import {PressTarget} from '../../../components/PressTarget';
 import {SectionTitle} from '../../../components/SectionTitle';
@@ -54,7 +55,7 @@ export function GallerySection({title, tiles, editor, onPressTile}: GallerySecti
         <Backdrop />
         <PanelBackground />
         <View style={{height: getSpanSize({w: 1, h: rowCount}, metrics).height}}>
-          {packedTiles.map(renderTile)}
+          <Deferred>{packedTiles.map(renderTile)}</Deferred>
         </View>
       </View>
     </View>
