@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatShortDate, getTimeOfDay, getTimeParts} from '../domain/localTime';
 import {useDeviceState, useRuntime} from '../services/hooks';
@@ -7,7 +8,7 @@ import {PanelIconButton} from './parts/PanelIconButton';
 import {PanelText} from './parts/PanelText';
 import {usePanelActions} from './usePanelActions';
 
-export function PanelHeader() {
+export const PanelHeader = memo(function Header() {
   const runtime = useRuntime();
   const {report} = usePanelActions();
   const {metrics} = usePanelStyle();
@@ -37,7 +38,7 @@ export function PanelHeader() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {zIndex: 1, flexDirection: 'row', alignItems: 'center', padding: 6, paddingBottom: 2},

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useCenteredSelection} from '../components/useCenteredSelection';
 import {listProfiles} from '../domain/profile';
@@ -11,7 +11,7 @@ import {ProfileChip} from './ProfileChip';
 const MAX_PREVIEW_CHIP_COUNT = 6;
 
 /** The four built-in profiles fill the panel's width. With more profiles the row scrolls. */
-export function ProfileChips() {
+export const ProfileChips = memo(function Chips() {
   const {metrics} = usePanelStyle();
   const isPreview = useIsPreview();
   const storedProfiles = useData(({profiles}) => profiles);
@@ -48,7 +48,7 @@ export function ProfileChips() {
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The chips' touch targets are taller than their pills; the margin keeps the visible padding even.

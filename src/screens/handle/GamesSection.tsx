@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
@@ -23,16 +23,21 @@ export const GamesSection = memo(function Games() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const closePicker = () => setIsPickerOpen(false);
 
-  function saveApp(packageName: string, isHidden: boolean) {
-    return runSave(() => setHiddenInApp(runtime, packageName, isHidden));
-  }
+  const saveApp = useCallback(
+    (packageName: string, isHidden: boolean) =>
+      runSave(() => setHiddenInApp(runtime, packageName, isHidden)),
+    [runtime, runSave],
+  );
 
-  function removeApp(packageName: string, label: string) {
-    if (saveApp(packageName, false)) {
-      const action = {title: 'Undo', onPress: () => saveApp(packageName, true)};
-      showSnackbar({text: `Removed ${label}`, action});
-    }
-  }
+  const removeApp = useCallback(
+    (packageName: string, label: string) => {
+      if (saveApp(packageName, false)) {
+        const action = {title: 'Undo', onPress: () => saveApp(packageName, true)};
+        showSnackbar({text: `Removed ${label}`, action});
+      }
+    },
+    [saveApp, showSnackbar],
+  );
 
   return (
     <>
@@ -63,7 +68,7 @@ export const GamesSection = memo(function Games() {
             key={packageName}
             packageName={packageName}
             isDisabled={status !== 'available'}
-            onRemove={label => removeApp(packageName, label)}
+            onRemove={removeApp}
           />
         ))}
         <Row

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
@@ -12,11 +13,15 @@ const ICON_SIZE = 32;
 interface HiddenAppRowProps {
   packageName: string;
   isDisabled: boolean;
-  onRemove(label: string): void;
+  onRemove(packageName: string, label: string): void;
 }
 
 /** An uninstalled app stays listed, so that it is hidden again after a reinstall. */
-export function HiddenAppRow({packageName, isDisabled, onRemove}: HiddenAppRowProps) {
+export const HiddenAppRow = memo(function HiddenApp({
+  packageName,
+  isDisabled,
+  onRemove,
+}: HiddenAppRowProps) {
   const colors = useColors();
   const app = useInstalledApp(packageName);
   const label = app?.label ?? packageName;
@@ -40,12 +45,12 @@ export function HiddenAppRow({packageName, isDisabled, onRemove}: HiddenAppRowPr
           icon="x"
           label={`Remove ${label}`}
           color={colors.textSecondary}
-          onPress={() => onRemove(label)}
+          onPress={() => onRemove(packageName, label)}
         />
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   missingIcon: {

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
 import {PressTarget} from '../../../components/PressTarget';
@@ -19,7 +21,13 @@ interface CanvasTileProps {
   isSelected: boolean;
 }
 
-export function CanvasTile({editor, tile, isLifted, isSelected}: CanvasTileProps) {
+/** Each step of a drag packs new `tile` objects, of which only a few differ. */
+export const CanvasTile = memo(function MovableTile({
+  editor,
+  tile,
+  isLifted,
+  isSelected,
+}: CanvasTileProps) {
   const {metrics} = usePanelStyle();
   const {left, top, width, height} = getTileFrame(tile, metrics);
   const positionStyle = useAnimatedStyle(() => ({
@@ -47,7 +55,7 @@ export function CanvasTile({editor, tile, isLifted, isSelected}: CanvasTileProps
       </PressTarget>
     </Animated.View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   cell: {position: 'absolute', left: 0, top: 0},
