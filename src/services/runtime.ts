@@ -3,7 +3,7 @@ import type {Device} from '../device/Device';
 import {createUserDataStorage, type LoadResult} from '../storage/userDataStorage';
 import {createDataStore, type DataStore} from '../store/dataStore';
 import {createDeviceStores, type DeviceStores} from '../store/deviceStore';
-import {coalesceWrites} from './handle/coalesceWrites';
+import {addWindowWriteRetries} from './addWindowWriteRetries';
 import {createPurchaseStore, type PurchaseStore} from './pro/purchaseStore';
 import {createRecorderStore, type RecorderStore} from './recorder/recorderStore';
 
@@ -13,6 +13,9 @@ export interface Runtime extends DeviceStores, Omit<LoadResult, 'data'> {
   dataStore: DataStore;
   purchaseStore: PurchaseStore;
   recorderStore: RecorderStore;
+  /** The keys of the unreadable records that the user has not acknowledged yet. */
+  readonly quarantinedKeys: readonly string[];
+  acknowledgeQuarantine(): void;
 }
 
 export function createRuntime(rawDevice: Device): Runtime {
@@ -26,18 +29,21 @@ export function createRuntime(rawDevice: Device): Runtime {
       },
     },
   });
-  // A slider drag configures the handle faster than Android can move its window.
-  const configureHandle = coalesceWrites(timedDevice.overlay.configureHandle);
-  const device: Device = {...timedDevice, overlay: {...timedDevice.overlay, configureHandle}};
-  const storage = createUserDataStorage(device.keyValueStore);
-  const {data, ...quarantine} = storage.load();
+  const deviceStores = createDeviceStores(timedDevice);
+  const storage = createUserDataStorage(rawDevice.keyValueStore);
+  const {data, quarantinedTexts} = storage.load();
   const dataStore = createDataStore(storage, data);
+
   return {
-    device,
+    device: addWindowWriteRetries(timedDevice, deviceStores.deviceStore),
     dataStore,
     purchaseStore: createPurchaseStore(),
     recorderStore: createRecorderStore(),
-    ...createDeviceStores(device),
-    ...quarantine,
+    ...deviceStores,
+    quarantinedTexts,
+    get quarantinedKeys() {
+      return storage.getQuarantinedKeys();
+    },
+    acknowledgeQuarantine: storage.acknowledgeQuarantine,
   };
 }

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import type {KeyValueStore} from '../device/KeyValueStore';
 import {AutomationSchema, DEFAULT_AUTOMATION} from '../domain/automation';
 import {DEFAULT_LAYOUT} from '../domain/defaultLayout';
@@ -14,11 +16,11 @@ import {type Changes, createJournaledStore, JOURNAL_KEY} from './journaledStore'
 import {parseRecord, type RecordSchema, serializeRecord} from './recordFormat';
 
 const QUARANTINE_PREFIX = 'quarantine/';
+/** Marks a key until the user has seen the notice: the process that finds it may show no screen. */
+const UNREPORTED_PREFIX = 'unreported/';
 
 export interface LoadResult {
   data: UserData;
-  /** The keys that this load could not read, such as `layout` or `theme/abc`. */
-  quarantinedKeys: string[];
   /** The text of every record ever set aside. */
   quarantinedTexts: string[];
 }
@@ -28,6 +30,9 @@ export interface UserDataStorage {
   load(): LoadResult;
   /** Writes the records of `next` that differ from `previous`, all or nothing. */
   save(previous: UserData, next: UserData): void;
+  /** The keys set aside since `acknowledgeQuarantine`, such as `layout` or `theme/abc`. */
+  getQuarantinedKeys(): readonly string[];
+  acknowledgeQuarantine(): void;
 }
 
 function readUserData(entries: Map<string, string>) {
@@ -47,7 +52,13 @@ function readUserData(entries: Map<string, string>) {
 
   function readList<Item extends ListItem>(prefix: string, schema: RecordSchema<Item>): Item[] {
     const keys = [...entries.keys()].filter(key => key.startsWith(prefix));
-    return sortByCreation(keys.flatMap(key => readRecord(key, schema) ?? []));
+    // An item under another item's key could be neither updated nor deleted.
+    const createKeySchema = (key: string) =>
+      v.pipe(
+        schema,
+        v.check(item => key === prefix + item.id),
+      );
+    return sortByCreation(keys.flatMap(key => readRecord(key, createKeySchema(key)) ?? []));
   }
 
   const data: UserData = {
@@ -109,6 +120,7 @@ function findChanges(previous: UserData, next: UserData): Changes {
 
 export function createUserDataStorage(keyValueStore: KeyValueStore): UserDataStorage {
   const store = createJournaledStore(keyValueStore);
+  let quarantinedKeys: string[] = [];
 
   function load(): LoadResult {
     const entries = store.readEntries();
@@ -119,6 +131,7 @@ export function createUserDataStorage(keyValueStore: KeyValueStore): UserDataSto
       const isUnreadable = unreadableKeys.includes(key);
       if (isUnreadable) {
         moves[`${QUARANTINE_PREFIX}${key}/${createId()}`] = text;
+        moves[UNREPORTED_PREFIX + key] = key;
       }
       // An unreadable journal needs no removal: the commit of `moves` replaces it.
       if (isUnreadable && key !== JOURNAL_KEY) {
@@ -129,8 +142,24 @@ export function createUserDataStorage(keyValueStore: KeyValueStore): UserDataSto
       }
     }
     store.commitWhenPossible(moves);
-    return {data, quarantinedKeys: unreadableKeys, quarantinedTexts};
+    const unreportedKeys = [...entries.keys()]
+      .filter(key => key.startsWith(UNREPORTED_PREFIX))
+      .map(key => key.slice(UNREPORTED_PREFIX.length));
+    quarantinedKeys = [...new Set([...unreportedKeys, ...unreadableKeys])];
+    return {data, quarantinedTexts};
   }
 
-  return {load, save: (previous, next) => store.commit(findChanges(previous, next))};
+  function acknowledgeQuarantine() {
+    store.commitWhenPossible(
+      Object.fromEntries(quarantinedKeys.map(key => [UNREPORTED_PREFIX + key, null])),
+    );
+    quarantinedKeys = [];
+  }
+
+  return {
+    load,
+    save: (previous, next) => store.commit(findChanges(previous, next)),
+    getQuarantinedKeys: () => quarantinedKeys,
+    acknowledgeQuarantine,
+  };
 }
