@@ -5,6 +5,7 @@ import {HANDLE_HEIGHTS_DP, type HandleConfig} from '../domain/handle';
 import type {DeviceSnapshot} from '../store/deviceStore';
 import {subscribeToSelection} from '../store/subscribeToSelection';
 import {combineUnsubscribes} from './combineUnsubscribes';
+import {coalesceWrites} from './handle/coalesceWrites';
 import {ignoreFailure} from './ignoreFailure';
 import type {Runtime} from './runtime';
 
@@ -44,6 +45,14 @@ export function showHandle({device}: Runtime, config: HandleConfig): Promise<voi
   });
 }
 
+/** Android keeps the service's state too, so a failed save is repeated at the next launch. */
+async function storeServiceEnabled({dataStore}: Runtime): Promise<void> {
+  const {serviceEnabled, hasCompletedSetup} = dataStore.getState().settings;
+  if (!serviceEnabled || !hasCompletedSetup) {
+    dataStore.updateSettings({serviceEnabled: true, hasCompletedSetup: true});
+  }
+}
+
 /** Starts or restarts the service. Rejects, and leaves the setting as it was, when Android refuses. */
 export async function enablePanel(runtime: Runtime): Promise<void> {
   const {device, dataStore, mirrors} = runtime;
@@ -53,18 +62,28 @@ export async function enablePanel(runtime: Runtime): Promise<void> {
   if (!isServiceRunning) {
     throw new DeviceError('unavailable', 'startService resolved with isServiceRunning false');
   }
-  dataStore.updateSettings({serviceEnabled: true, hasCompletedSetup: true});
+  ignoreFailure(storeServiceEnabled(runtime));
 }
 
+/** Stores the choice first: a stop that completes late must not read as a kill by the system. */
 export async function disablePanel({device, dataStore, mirrors}: Runtime): Promise<void> {
-  await device.overlay.stopService();
-  dataStore.updateSettings({serviceEnabled: false});
-  await mirrors.overlay.refresh();
+  try {
+    dataStore.updateSettings({serviceEnabled: false});
+  } finally {
+    await device.overlay.stopService();
+    await mirrors.overlay.refresh();
+  }
 }
 
 /** Keeps the handle and the service's notification in step with the stored data and the service. */
 export function startPanelServiceSync(runtime: Runtime): Unsubscribe {
   const {device, dataStore, deviceStore} = runtime;
+  // `show` takes longer than `cancel`. If it finished last, the notification could not be dismissed.
+  const setNotificationShown = coalesceWrites((isShown: boolean) =>
+    isShown
+      ? device.notifications.show(SERVICE_NOTIFICATION)
+      : device.notifications.cancel(SERVICE_NOTIFICATION.id),
+  );
   return combineUnsubscribes([
     subscribeToSelection(
       dataStore,
@@ -76,10 +95,18 @@ export function startPanelServiceSync(runtime: Runtime): Unsubscribe {
       // A notification posted before the grant is dropped, so a new grant posts it again.
       ({overlay, permissions}) => [overlay?.isServiceRunning, permissions?.notifications],
       ([isServiceRunning]) => {
-        if (isServiceRunning === true) {
-          ignoreFailure(device.notifications.show(SERVICE_NOTIFICATION));
-        } else if (isServiceRunning === false) {
-          ignoreFailure(device.notifications.cancel(SERVICE_NOTIFICATION.id));
+        if (isServiceRunning !== undefined) {
+          ignoreFailure(setNotificationShown(isServiceRunning));
+        }
+      },
+    ),
+    subscribeToSelection(
+      deviceStore,
+      ({overlay}) => overlay?.isServiceRunning,
+      isServiceRunning => {
+        // The start completed after its timeout, or the settings record was lost.
+        if (isServiceRunning) {
+          ignoreFailure(storeServiceEnabled(runtime));
         }
       },
     ),
