@@ -17,6 +17,7 @@ interface SliderRange {
 export type SliderStatus = TileStatus & SliderRange;
 
 interface SliderBehavior {
+  moduleName: 'audio' | 'display';
   /** Null while the phone's state is unknown. */
   read(snapshot: DeviceSnapshot): (TileReading & SliderRange) | null;
   setValue(runtime: Runtime, value: number): Promise<Notice | void>;
@@ -29,6 +30,7 @@ export function formatSliderPercent({value, max}: Omit<SliderRange, 'min'>): str
 }
 
 const brightnessBehavior: SliderBehavior = {
+  moduleName: 'display',
   read: ({display}) =>
     display
       ? {
@@ -54,6 +56,7 @@ const brightnessBehavior: SliderBehavior = {
 function createVolumeBehavior(stream: VolumeStream): SliderBehavior {
   const followsRingMode = stream === 'ring' || stream === 'notification';
   return {
+    moduleName: 'audio',
     read({audio}) {
       if (!audio) {
         return null;
@@ -101,9 +104,14 @@ function getCurrentStatus({device, deviceStore}: Runtime, key: SliderKey): Slide
 
 /** Writes `value`, or for a locked slider opens the explanation. Never rejects. */
 export function moveSlider(runtime: Runtime, key: SliderKey, value: number) {
-  return runTileAction(runtime, getCurrentStatus(runtime, key), () =>
-    SLIDER_BEHAVIORS[key].setValue(runtime, value),
-  );
+  const {moduleName, read, setValue} = SLIDER_BEHAVIORS[key];
+  return runTileAction(runtime, getCurrentStatus(runtime, key), async () => {
+    if (read(runtime.deviceStore.getState())) {
+      return setValue(runtime, value);
+    }
+    // `value` is on the scale of UNKNOWN_RANGE, so this move only reads the real range.
+    await runtime.mirrors[moduleName].readFresh();
+  });
 }
 
 export function toggleAdaptiveBrightness(runtime: Runtime) {
