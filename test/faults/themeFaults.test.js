@@ -1,0 +1,4 @@
+import {THEME_ROWS} from './rows/themeRows';
+import {testFaultRows} from './testFaultRows';
+
+testFaultRows(THEME_ROWS);

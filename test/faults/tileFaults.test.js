@@ -1,0 +1,4 @@
+import {TILE_ROWS} from './rows/tileRows';
+import {testFaultRows} from './testFaultRows';
+
+testFaultRows(TILE_ROWS);
