@@ -12,7 +12,10 @@ type States = {
   [Name in MirroredName]: Device[Name] extends Observable<infer State> ? State : never;
 };
 
-/** A module's state is undefined until its first read, and after a read that failed. */
+/** Android announces every change of these, so their last state holds when a read fails. */
+const ALWAYS_ANNOUNCED_NAMES: readonly MirroredName[] = ['overlay', 'appWindow', 'recorder'];
+
+/** A state is undefined until its first read and, unless always announced, after a failed one. */
 export type DeviceSnapshot = Partial<States> & {
   errors: Partial<Record<MirroredName, DeviceErrorCode>>;
 };
@@ -35,8 +38,9 @@ export function isAppShowing({appWindow}: DeviceSnapshot): boolean {
   return appWindow?.isResumed ?? false;
 }
 
-function isAnyWindowShowing(snapshot: DeviceSnapshot): boolean {
-  return isPanelShowing(snapshot) || isAppShowing(snapshot);
+function canAnyWindowBeShowing(snapshot: DeviceSnapshot): boolean {
+  const isAppStateUnknown = snapshot.appWindow === undefined;
+  return isPanelShowing(snapshot) || isAppShowing(snapshot) || isAppStateUnknown;
 }
 
 export function createDeviceStores(device: {
@@ -48,13 +52,13 @@ export function createDeviceStores(device: {
   deviceStore.subscribe((snapshot, previous) => {
     // The first state of each module passes too: the pre-warmed panel mounts with real content.
     const hasNewModule = Object.keys(snapshot).length > Object.keys(previous).length;
-    if (hasNewModule || isAnyWindowShowing(snapshot) || isAnyWindowShowing(previous)) {
+    if (hasNewModule || canAnyWindowBeShowing(snapshot) || canAnyWindowBeShowing(previous)) {
       visibleDeviceStore.setState(snapshot, true);
     }
   });
 
   function mirrorModule<Name extends MirroredName>(name: Name): Mirror<States[Name]> {
-    return createMirror<States[Name]>(device[name], (state, errorCode) => {
+    function publish(state: States[Name] | undefined, errorCode: DeviceErrorCode | undefined) {
       const snapshot = deviceStore.getState();
       const states: Partial<States> = snapshot;
       if (snapshot.errors[name] !== errorCode) {
@@ -62,7 +66,9 @@ export function createDeviceStores(device: {
       } else if (states[name] !== state) {
         deviceStore.setState({[name]: state});
       }
-    });
+    }
+    const keepsStateOnFailure = ALWAYS_ANNOUNCED_NAMES.includes(name);
+    return createMirror<States[Name]>(device[name], publish, {keepsStateOnFailure});
   }
 
   const mirrors: Mirrors = {

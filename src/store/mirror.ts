@@ -28,12 +28,14 @@ export interface Mirror<State> {
 export function createMirror<State>(
   source: Observable<State>,
   publish: (state: State | undefined, errorCode: DeviceErrorCode | undefined) => void,
+  {keepsStateOnFailure = false} = {},
 ): Mirror<State> {
   const pendingWrites = new Map<string, MirrorWrite<State>>();
   let confirmedState: State | undefined;
   let publishedState: State | undefined;
   let errorCode: DeviceErrorCode | undefined;
-  let updateCount = 0;
+  let latestSequence = 0;
+  let confirmedSequence = 0;
   let latestRefresh = Promise.resolve();
   let writeQueue: Promise<unknown> = Promise.resolve();
 
@@ -47,24 +49,31 @@ export function createMirror<State>(
     publish(publishedState, errorCode);
   }
 
-  function confirmState(state: State | undefined, code?: DeviceErrorCode) {
-    updateCount += 1;
-    confirmedState = state;
-    errorCode = code;
-    publishState();
+  /** An event, a write or a later read that arrives during a read is newer than that read. */
+  function confirmState(sequence: number, state: State | undefined, code?: DeviceErrorCode) {
+    if (sequence > confirmedSequence) {
+      confirmedSequence = sequence;
+      confirmedState = state;
+      errorCode = code;
+      publishState();
+    }
+  }
+
+  function confirmNewState(state: State) {
+    confirmState(++latestSequence, state);
   }
 
   function refresh() {
-    // An event or a write that arrives during the read is newer than the read.
-    const expectedUpdateCount = ++updateCount;
-    const confirmIfLatest: typeof confirmState = (state, code) => {
-      if (updateCount === expectedUpdateCount) {
-        confirmState(state, code);
-      }
-    };
-    latestRefresh = source
-      .getState()
-      .then(confirmIfLatest, (error: unknown) => confirmIfLatest(undefined, getErrorCode(error)));
+    const sequence = ++latestSequence;
+    latestRefresh = source.getState().then(
+      state => confirmState(sequence, state),
+      (error: unknown) =>
+        confirmState(
+          sequence,
+          keepsStateOnFailure ? confirmedState : undefined,
+          getErrorCode(error),
+        ),
+    );
     return latestRefresh;
   }
 
@@ -86,7 +95,7 @@ export function createMirror<State>(
     }
     try {
       const state = await pendingWrite.perform();
-      confirmState(state);
+      confirmNewState(state);
       return state;
     } finally {
       if (isLatest()) {
@@ -104,5 +113,5 @@ export function createMirror<State>(
     return result;
   }
 
-  return {connect: () => source.subscribe(state => confirmState(state)), refresh, readFresh, write};
+  return {connect: () => source.subscribe(confirmNewState), refresh, readFresh, write};
 }

@@ -5,8 +5,13 @@ import {describeRecords} from '../../domain/describeRecords';
 import {useRuntime} from '../../services/hooks';
 
 export function DamagedDataNotice() {
-  const {quarantinedKeys} = useRuntime();
+  const {quarantinedKeys, acknowledgeQuarantine} = useRuntime();
   const [isDismissed, setIsDismissed] = useState(false);
+
+  function dismiss() {
+    acknowledgeQuarantine();
+    setIsDismissed(true);
+  }
 
   if (isDismissed || quarantinedKeys.length === 0) {
     return null;
@@ -16,7 +21,7 @@ export function DamagedDataNotice() {
       title="Some saved data was set aside"
       message={`Sidelight couldn't read ${describeRecords(quarantinedKeys)}. Everything else is intact.`}
     >
-      <Button title="Got it" isCompact onPress={() => setIsDismissed(true)} />
+      <Button title="Got it" isCompact onPress={dismiss} />
     </Notice>
   );
 }

@@ -13,7 +13,7 @@ import type {HomeStatus, PanelService} from './usePanelService';
 const MIN_SIDE_BY_SIDE_WIDTH = 275;
 
 export function StatusCard({service}: {service: PanelService}) {
-  const {status, turnOn, turnOff, openPanel} = service;
+  const {status, turnOn, turnOff, openPanel, checkAgain} = service;
   const side = useData(({handle}) => handle.side);
   const {width, fontScale} = useWindowDimensions();
   const isStacked = width < MIN_SIDE_BY_SIDE_WIDTH * fontScale;
@@ -23,6 +23,10 @@ export function StatusCard({service}: {service: PanelService}) {
   };
   const contentByStatus: Record<HomeStatus, {message: string; action: ButtonProps}> = {
     checking: ready,
+    unknown: {
+      message: "Android didn't say whether the panel is running.",
+      action: {title: 'Check again', onPress: checkAgain},
+    },
     running: ready,
     off: {...ready, message: 'Turn it on to get the handle on the edge of your screen.'},
     stopped: {

@@ -8,6 +8,7 @@ import type {HomeStatus} from './usePanelService';
 
 const STATUS_LOOKS: Record<HomeStatus, {title: string; colorKey: keyof AppColors}> = {
   checking: {title: 'Checking…', colorKey: 'outline'},
+  unknown: {title: 'Unknown', colorKey: 'warningIcon'},
   off: {title: 'Off', colorKey: 'outline'},
   running: {title: 'Running', colorKey: 'successIcon'},
   stopped: {title: 'Stopped', colorKey: 'errorIcon'},

@@ -9,8 +9,8 @@ import {
 import {useRequestPermission} from '../permission/useRequestPermission';
 import {useDeviceAction} from '../shared/useDeviceAction';
 
-/** `checking` keeps "Stopped" from flashing before Android has answered. */
-export type HomeStatus = ServiceStatus | 'checking';
+/** `checking` and `unknown` keep "Stopped" from showing while Android has not answered. */
+export type HomeStatus = ServiceStatus | 'checking' | 'unknown';
 
 export function usePanelService() {
   const runtime = useRuntime();
@@ -19,8 +19,10 @@ export function usePanelService() {
   const showSnackbar = useSnackbar();
   const isEnabled = useData(({settings}) => settings.serviceEnabled);
   const status = useDeviceState<HomeStatus>(snapshot => {
-    const isUnread = snapshot.overlay === undefined && snapshot.errors.overlay === undefined;
-    return isEnabled && isUnread ? 'checking' : getServiceStatus(isEnabled, snapshot);
+    if (isEnabled && snapshot.overlay === undefined) {
+      return snapshot.errors.overlay ? 'unknown' : 'checking';
+    }
+    return getServiceStatus(isEnabled, snapshot);
   });
 
   function offerNotifications() {
@@ -62,7 +64,7 @@ export function usePanelService() {
     }
   }
 
-  return {status, turnOn, turnOff, openPanel};
+  return {status, turnOn, turnOff, openPanel, checkAgain: runtime.mirrors.overlay.refresh};
 }
 
 export type PanelService = ReturnType<typeof usePanelService>;
