@@ -49,11 +49,13 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('release %s', release => {
   });
 
   test('the app and the panel show its stored data', async () => {
+    const {settings, themes} = groupRecords(entries);
+    const activeTheme = themes.find(({id}) => id === settings.activeThemeId);
     const {phone} = await renderPhone({isReady: true, keyValueStore: createMemoryStore(entries)});
 
     await openPanel(phone);
 
-    expectLabel(/^Theme, Sunset photo/);
+    expectLabel(new RegExp(`^Theme, ${activeTheme.name}`));
     expect(queryPanel()).toBeOnTheScreen();
     expectNoCrash();
   });

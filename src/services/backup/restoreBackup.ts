@@ -3,6 +3,7 @@ import type {Backup, BackupData} from '../../domain/backup/backupFormat';
 import {findProfile, haveSameSettings} from '../../domain/profile';
 import {getAutomationAfterEdit} from '../profiles/editProfiles';
 import type {Runtime} from '../runtime';
+import {storeImage} from '../themes/themeImages';
 
 /** Commits `data`, or throws and changes nothing. */
 function replaceData(runtime: Runtime, {preferences, ...records}: BackupData): void {
@@ -34,7 +35,7 @@ export async function restoreBackup(runtime: Runtime, backup: Backup): Promise<(
   try {
     for (const [index, base64] of backup.images.entries()) {
       if (usedIndexes.has(index)) {
-        imageUris.set(index, await themeImages.writeBase64(base64));
+        imageUris.set(index, await storeImage(runtime, base64));
       }
     }
     const previousData = selectBackupData(runtime.dataStore.getState());

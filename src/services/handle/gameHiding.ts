@@ -10,7 +10,7 @@ export function getDetectionStatus(snapshot: DeviceSnapshot): DetectionStatus {
   if (foregroundApp?.isSupported === false || errors.foregroundApp === 'unsupported') {
     return 'unsupported';
   }
-  if (!permissions?.usageAccess || errors.foregroundApp === 'permission') {
+  if (permissions?.usageAccess === false || errors.foregroundApp === 'permission') {
     return 'needsPermission';
   }
   return errors.foregroundApp ? 'failed' : 'available';

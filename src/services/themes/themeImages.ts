@@ -4,13 +4,13 @@ import type {ThemeBackground} from '../../domain/themes/themeEdits';
 import {ignoreFailure} from '../ignoreFailure';
 import type {Runtime} from '../runtime';
 
-/** The processes in which the picker has opened. Their newest image may be in an unsaved edit. */
-const runtimesWithPicks = new WeakSet<Runtime>();
+/** The processes that have begun to store an image, which no saved theme may name yet. */
+const runtimesWithNewImages = new WeakSet<Runtime>();
 
 /** Lets the user pick a gallery image for a background. Resolves with null on cancel. */
 export async function pickImageBackground(runtime: Runtime): Promise<ThemeBackground | null> {
   const {themeImages} = runtime.device;
-  runtimesWithPicks.add(runtime);
+  runtimesWithNewImages.add(runtime);
   const bgImageUri = await themeImages.pickImage();
   if (bgImageUri === null) {
     return null;
@@ -19,10 +19,16 @@ export async function pickImageBackground(runtime: Runtime): Promise<ThemeBackgr
   return {bgType: 'image', bgColors: [dominantColor], bgImageUri};
 }
 
+/** Stores a new image and resolves with its URI. */
+export function storeImage(runtime: Runtime, base64: string): Promise<string> {
+  runtimesWithNewImages.add(runtime);
+  return runtime.device.themeImages.writeBase64(base64);
+}
+
 async function deleteUnusedImages(runtime: Runtime): Promise<void> {
   const {device, dataStore, quarantinedTexts} = runtime;
   const storedUris = await device.themeImages.listImages();
-  if (runtimesWithPicks.has(runtime)) {
+  if (runtimesWithNewImages.has(runtime)) {
     return;
   }
   // The themes at launch count too, because Undo can restore one that has been deleted since.
