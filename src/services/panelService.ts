@@ -45,11 +45,10 @@ export function showHandle({device}: Runtime, config: HandleConfig): Promise<voi
   });
 }
 
-/** Android keeps the service's state too, so a failed save is repeated at the next launch. */
-async function storeServiceEnabled({dataStore}: Runtime): Promise<void> {
+function storeServiceEnabled({dataStore}: Runtime): void {
   const {serviceEnabled, hasCompletedSetup} = dataStore.getState().settings;
   if (!serviceEnabled || !hasCompletedSetup) {
-    dataStore.updateSettings({serviceEnabled: true, hasCompletedSetup: true});
+    dataStore.updateSettingsWhenPossible({serviceEnabled: true, hasCompletedSetup: true});
   }
 }
 
@@ -62,17 +61,14 @@ export async function enablePanel(runtime: Runtime): Promise<void> {
   if (!isServiceRunning) {
     throw new DeviceError('unavailable', 'startService resolved with isServiceRunning false');
   }
-  ignoreFailure(storeServiceEnabled(runtime));
+  storeServiceEnabled(runtime);
 }
 
 /** Stores the choice first: a stop that completes late must not read as a kill by the system. */
 export async function disablePanel({device, dataStore, mirrors}: Runtime): Promise<void> {
-  try {
-    dataStore.updateSettings({serviceEnabled: false});
-  } finally {
-    await device.overlay.stopService();
-    await mirrors.overlay.refresh();
-  }
+  dataStore.updateSettingsWhenPossible({serviceEnabled: false});
+  await device.overlay.stopService();
+  await mirrors.overlay.refresh();
 }
 
 /** Keeps the handle and the service's notification in step with the stored data and the service. */
@@ -106,7 +102,7 @@ export function startPanelServiceSync(runtime: Runtime): Unsubscribe {
       isServiceRunning => {
         // The start completed after its timeout, or the settings record was lost.
         if (isServiceRunning) {
-          ignoreFailure(storeServiceEnabled(runtime));
+          storeServiceEnabled(runtime);
         }
       },
     ),

@@ -2,16 +2,15 @@ import type {Unsubscribe} from '../device/Observable';
 import type {RingMode} from '../domain/sound';
 import {subscribeToSelection} from '../store/subscribeToSelection';
 import {writeDnd, writeRingMode} from './deviceWrites';
-import {ignoreFailure} from './ignoreFailure';
 import type {Runtime} from './runtime';
 
 // On a Pixel, silent mode turns Do Not Disturb on, and from API 35 only leaving silent mode turns
 // that off again. Another app's DND also reads as silent, and must not change the ring mode. So
 // `ringModeBeforeSilent` records that this app's own silent write is the cause.
 
-async function storeRingModeBeforeSilent({dataStore}: Runtime, ringMode: RingMode | null) {
+function storeRingModeBeforeSilent({dataStore}: Runtime, ringMode: RingMode | null) {
   if (dataStore.getState().settings.ringModeBeforeSilent !== ringMode) {
-    dataStore.updateSettings({ringModeBeforeSilent: ringMode});
+    dataStore.updateSettingsWhenPossible({ringModeBeforeSilent: ringMode});
   }
 }
 
@@ -26,7 +25,7 @@ export async function setRingMode(runtime: Runtime, ringMode: RingMode) {
   const result = await writeRingMode(runtime, ringMode);
   const couldTurnDndOn = ringMode === 'silent' && dnd?.isOn === false;
   if (couldTurnDndOn && (await readDnd(runtime))?.isOn) {
-    ignoreFailure(storeRingModeBeforeSilent(runtime, audio?.ringMode ?? 'ring'));
+    storeRingModeBeforeSilent(runtime, audio?.ringMode ?? 'ring');
   }
   return result;
 }
@@ -38,7 +37,7 @@ async function writeTrackedDnd(runtime: Runtime, isOn: boolean) {
     return await writeDnd(runtime, isOn);
   } finally {
     if (ringModeBeforeSilent !== null && runtime.deviceStore.getState().dnd?.isOn) {
-      ignoreFailure(storeRingModeBeforeSilent(runtime, ringModeBeforeSilent));
+      storeRingModeBeforeSilent(runtime, ringModeBeforeSilent);
     }
   }
 }
@@ -70,7 +69,7 @@ export function startDndTracking(runtime: Runtime): Unsubscribe {
     ({dnd}) => dnd?.isOn,
     isOn => {
       if (isOn === false) {
-        ignoreFailure(storeRingModeBeforeSilent(runtime, null));
+        storeRingModeBeforeSilent(runtime, null);
       }
     },
   );

@@ -30,6 +30,8 @@ export interface UserDataStorage {
   load(): LoadResult;
   /** Writes the records of `next` that differ from `previous`, all or nothing. */
   save(previous: UserData, next: UserData): void;
+  /** Like `save`, but when storage is full the records are written with the next change. */
+  saveWhenPossible(previous: UserData, next: UserData): void;
   /** The keys set aside since `acknowledgeQuarantine`, such as `layout` or `theme/abc`. */
   getQuarantinedKeys(): readonly string[];
   acknowledgeQuarantine(): void;
@@ -159,6 +161,7 @@ export function createUserDataStorage(keyValueStore: KeyValueStore): UserDataSto
   return {
     load,
     save: (previous, next) => store.commit(findChanges(previous, next)),
+    saveWhenPossible: (previous, next) => store.commitWhenPossible(findChanges(previous, next)),
     getQuarantinedKeys: () => quarantinedKeys,
     acknowledgeQuarantine,
   };

@@ -10,6 +10,8 @@ export interface DataStore extends Pick<
   /** Stores `changes` all or nothing. When it throws, neither storage nor the state has changed. */
   commit(changes: Partial<UserData>): void;
   updateSettings(changes: Partial<Settings>): void;
+  /** For a setting that records a fact about the phone: the state changes even with full storage. */
+  updateSettingsWhenPossible(changes: Partial<Settings>): void;
 }
 
 export function createDataStore(storage: UserDataStorage, initialData: UserData): DataStore {
@@ -34,5 +36,11 @@ export function createDataStore(storage: UserDataStorage, initialData: UserData)
     commit({settings: {...getState().settings, ...changes}});
   }
 
-  return {getState, getInitialState, subscribe, commit, updateSettings};
+  function updateSettingsWhenPossible(changes: Partial<Settings>) {
+    const next = {...getState(), settings: {...getState().settings, ...changes}};
+    storage.saveWhenPossible(getState(), next);
+    setState(next);
+  }
+
+  return {getState, getInitialState, subscribe, commit, updateSettings, updateSettingsWhenPossible};
 }
