@@ -24,18 +24,22 @@ export async function waitUntil(check, timeoutMs = WAIT_TIMEOUT_MS) {
 /** Waits until the fonts are loaded and the DOM stops changing. An endless animation is cut off. */
 export function waitForAnimations(page) {
   return page.evaluate(
-    async ([requiredFrameCount, maxFrameCount]) => {
+    async ([requiredFrameCount, maxFrameCount, timeout]) => {
       let stableFrameCount = 0;
       const observer = new MutationObserver(() => (stableFrameCount = 0));
       observer.observe(document.body, {subtree: true, childList: true, attributes: true});
       for (let frame = 0; frame < maxFrameCount && stableFrameCount < requiredFrameCount; frame++) {
         await new Promise(requestAnimationFrame);
+        if (stableFrameCount === requiredFrameCount - 1) {
+          // A deferred render changes nothing in the DOM until it ends, but it keeps the page busy.
+          await new Promise(resolve => requestIdleCallback(resolve, {timeout}));
+        }
         stableFrameCount += 1;
       }
       observer.disconnect();
       await document.fonts.ready;
     },
-    [STABLE_FRAME_COUNT, MAX_ANIMATION_FRAME_COUNT],
+    [STABLE_FRAME_COUNT, MAX_ANIMATION_FRAME_COUNT, WAIT_TIMEOUT_MS],
   );
 }
 
