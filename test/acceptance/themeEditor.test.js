@@ -370,6 +370,16 @@ test('the controls return as they were after the preview was enlarged', async ()
   expect(screen.getByRole('radio', {name: 'Shape'})).toBeChecked();
 });
 
+test("the system's Back leaves the enlarged preview, not the editor", async () => {
+  const pressBack = installBackButton();
+  await renderEditor('Frost');
+  await pressButton('Enlarge preview');
+
+  await pressBack();
+
+  expect(screen.getByRole('radio', {name: 'Shape'})).toBeOnTheScreen();
+});
+
 test('one tap fixes text that an edit made hard to read', async () => {
   const {runtime} = await renderEditor('Frost');
   await openColorPicker('Text color');

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {SPACING} from '../../theme/dimensions';
+import {RADIUS, SPACING} from '../../theme/dimensions';
 import {BackgroundControls} from './BackgroundControls';
 import {ColorControls} from './ColorControls';
 import {getColorField, type ColorKey} from './colorField';
@@ -44,4 +44,4 @@ export function EditorControls({draft}: {draft: ThemeDraft}) {
   );
 }
 
-const styles = StyleSheet.create({scrollView: {marginTop: SPACING.sm}});
+const styles = StyleSheet.create({scrollView: {marginTop: SPACING.sm, borderRadius: RADIUS.card}});

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 
 interface EditorLayoutProps {
-  isLandscape: boolean;
+  hasTwoColumns: boolean;
   /** Hides the controls without resetting them. */
   isPreviewEnlarged: boolean;
   preview: ReactNode;
@@ -12,17 +12,17 @@ interface EditorLayoutProps {
 
 /** Gives each part a size that ignores its content, so that no control moves during a drag. */
 export function EditorLayout({
-  isLandscape,
+  hasTwoColumns,
   isPreviewEnlarged,
   preview,
   controls,
 }: EditorLayoutProps) {
   return (
-    <View style={[styles.layout, isLandscape ? styles.landscape : CONTENT_COLUMN]}>
-      <View style={[styles.preview, isLandscape && styles.landscapePreview]}>{preview}</View>
+    <View style={[styles.layout, hasTwoColumns ? styles.landscape : CONTENT_COLUMN]}>
+      <View style={[styles.preview, hasTwoColumns && styles.landscapePreview]}>{preview}</View>
       <View
         style={[
-          isLandscape ? styles.landscapeControls : styles.portraitControls,
+          hasTwoColumns ? styles.landscapeControls : styles.portraitControls,
           isPreviewEnlarged && styles.hidden,
         ]}
       >

@@ -32,7 +32,10 @@ export const EditorPreview = memo(function Preview({
   function wrapInBlur(panel: ReactNode) {
     return (
       <Blur radius={blurRadius} style={styles.fill}>
-        <View collapsable={false} style={styles.panelArea}>
+        <View
+          collapsable={false}
+          style={[styles.panelArea, onEnlargedChange && styles.croppedPanelArea]}
+        >
           {panel}
         </View>
       </Blur>
@@ -71,6 +74,8 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   preview: {flex: 1, padding: 0, borderRadius: RADIUS.card},
   panelArea: {flex: 1, padding: 10},
+  // A short preview crops the panel's bottom instead of shrinking it until nothing can be judged.
+  croppedPanelArea: {minHeight: 280},
   sizeButton: {position: 'absolute', right: SPACING.xs, bottom: SPACING.xs},
   sizeButtonDisc: {position: 'absolute', inset: SPACING.xs, borderRadius: RADIUS.pill},
   lock: {position: 'absolute', top: SPACING.sm, right: SPACING.sm, borderRadius: RADIUS.pill},

@@ -3,6 +3,7 @@ import Svg, {Path, Rect} from 'react-native-svg';
 import {Icon} from '../../components/Icon';
 import {PressTarget} from '../../components/PressTarget';
 import {Text} from '../../components/Text';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import type {TileShape} from '../../domain/theme';
 import {TILE_SHAPE_NAMES} from '../../domain/themes/themeLabels';
 import {SHAPE_RADIUS_RATIOS} from '../../panel/parts/IconShape';
@@ -10,7 +11,7 @@ import {SQUIRCLE_PATH} from '../../panel/parts/squircle';
 import {useColors} from '../../theme/ColorsContext';
 import {SPACING} from '../../theme/dimensions';
 
-const SHAPE_SIZE = 48;
+const SHAPE_SIZE = 44;
 
 interface ShapeOptionProps {
   shape: TileShape;
@@ -20,6 +21,7 @@ interface ShapeOptionProps {
 
 export function ShapeOption({shape, isSelected, onPress}: ShapeOptionProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const fill = isSelected ? colors.accent : colors.fillStrong;
 
   return (
@@ -29,7 +31,7 @@ export function ShapeOption({shape, isSelected, onPress}: ShapeOptionProps) {
       aria-checked={isSelected}
       pressedScale={0.94}
       onPress={onPress}
-      style={styles.option}
+      style={[styles.option, hasLargeText && styles.wideOption]}
     >
       <View>
         <Svg viewBox="0 0 100 100" width={SHAPE_SIZE} height={SHAPE_SIZE}>
@@ -57,8 +59,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '25%',
     alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.lg,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
   },
+  wideOption: {minWidth: '50%'},
   check: {...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center'},
 });

@@ -62,7 +62,7 @@ export function ShareSheet({theme, onClose}: {theme: Theme; onClose(): void}) {
           <Text variant="caption" tone="secondary" style={styles.note}>
             {theme.bgType === 'image'
               ? 'Your picture stays on this phone. The code uses its main color instead.'
-              : 'Friends can scan or paste this in Themes, under Import.'}
+              : 'Friends import it from their Themes tab.'}
           </Text>
         </View>
       </View>

@@ -1,11 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
+import {useBackHandler} from '../../components/useBackHandler';
 import {fixThemeContrast} from '../../domain/themes/fixThemeContrast';
 import {useRuntime} from '../../services/hooks';
 import type {ScreenProps} from '../routes';
 import {StackScreen} from '../shared/StackScreen';
-import {useIsLandscape} from '../shared/useIsLandscape';
+import {useHasTwoColumns} from '../shared/useHasTwoColumns';
 import {BlurNote} from './BlurNote';
 import {EditorButtons} from './EditorButtons';
 import {EditorControls} from './EditorControls';
@@ -18,18 +19,16 @@ import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 import {useThemeCommands} from './useThemeCommands';
 import {useThemeDraft} from './useThemeDraft';
 
-/** A split-screen window can be wider than it is high, yet too narrow for two columns. */
-const MIN_LANDSCAPE_WIDTH = 520;
-
 export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>) {
   const runtime = useRuntime();
   const draft = useThemeDraft(() => getInitialTheme(runtime, params));
   const commands = useThemeCommands(draft, {isImport: params.importedTheme !== undefined});
-  const {width} = useSafeAreaFrame();
-  const isLandscape = useIsLandscape() && width >= MIN_LANDSCAPE_WIDTH;
+  const hasTwoColumns = useHasTwoColumns();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [isPreviewEnlarged, setIsPreviewEnlarged] = useState(false);
+  const [isEnlargeRequested, setIsEnlargeRequested] = useState(false);
+  const isPreviewEnlarged = isEnlargeRequested && !hasTwoColumns;
   const {theme} = draft;
+  useBackHandler(() => setIsEnlargeRequested(false), useIsFocused() && isPreviewEnlarged);
 
   function fixContrast() {
     const {bgColors, textColor, transparency} = fixThemeContrast(theme);
@@ -37,7 +36,7 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
   }
 
   // A phone in landscape has no height to spare for a footer, but a wide app bar.
-  const buttons = <EditorButtons draft={draft} commands={commands} isInAppBar={isLandscape} />;
+  const buttons = <EditorButtons draft={draft} commands={commands} isInAppBar={hasTwoColumns} />;
 
   return (
     <StackScreen
@@ -45,7 +44,7 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
       isScrollable={false}
       actions={
         <>
-          {isLandscape && buttons}
+          {hasTwoColumns && buttons}
           <IconButton icon="share-2" label="Share" onPress={() => commands.showSheet('share')} />
           <IconButton
             icon="more-vertical"
@@ -54,18 +53,18 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
           />
         </>
       }
-      footer={!isLandscape && !isKeyboardVisible && buttons}
+      footer={!hasTwoColumns && !isKeyboardVisible && buttons}
     >
       <EditorLayout
-        isLandscape={isLandscape}
-        isPreviewEnlarged={isPreviewEnlarged && !isLandscape}
+        hasTwoColumns={hasTwoColumns}
+        isPreviewEnlarged={isPreviewEnlarged}
         preview={
           <>
             <EditorPreview
               theme={theme}
               isLocked={commands.isLocked}
               isEnlarged={isPreviewEnlarged}
-              onEnlargedChange={isLandscape ? undefined : setIsPreviewEnlarged}
+              onEnlargedChange={hasTwoColumns ? undefined : setIsEnlargeRequested}
             />
             {!isKeyboardVisible && theme.blur > 0 && <BlurNote />}
             {!isKeyboardVisible && <ReadabilityWarning theme={theme} onFix={fixContrast} />}

@@ -1,15 +1,15 @@
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {ButtonRow} from '../../components/ButtonRow';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useSnackbar} from '../../components/useSnackbar';
 import {decodeShareCode} from '../../domain/shareCode';
 import type {ScreenProps} from '../routes';
 import {QrViewfinder} from '../scanner/QrViewfinder';
 import {ScanPictureButton} from '../scanner/ScanPictureButton';
-import {StackScreen} from '../shared/StackScreen';
 import {CodeField} from './CodeField';
+import {ImportFrame} from './ImportFrame';
+import {PasteButton} from './PasteButton';
 
 const SOURCES = [
   {value: 'text', title: 'Paste a code'},
@@ -61,42 +61,45 @@ export function ThemeImportScreen({navigation}: ScreenProps<'ThemeImport'>) {
   }
 
   return (
-    <StackScreen
-      title="Import a theme"
-      footer={
-        <ButtonRow>
+    <ImportFrame
+      sourceSelector={
+        <SegmentedControl<Source>
+          label="Source"
+          options={SOURCES}
+          value={source}
+          onChange={setSource}
+        />
+      }
+      buttons={
+        <>
+          {source === 'text' && <PasteButton onPaste={submitText} />}
           <ScanPictureButton onCodes={handleScannedTexts} />
-          {source === 'text' && (
-            <Button
-              title="Preview"
-              variant="filled"
-              isDisabled={text.trim() === ''}
-              onPress={() => submitText(text)}
-            />
-          )}
-        </ButtonRow>
+        </>
+      }
+      submitButton={
+        source === 'text' && (
+          <Button
+            title="Preview"
+            variant="filled"
+            isDisabled={text.trim() === ''}
+            onPress={() => submitText(text)}
+          />
+        )
       }
     >
-      <SegmentedControl<Source>
-        label="Source"
-        options={SOURCES}
-        value={source}
-        onChange={setSource}
-      />
       {source === 'text' ? (
         <CodeField
           text={text}
           error={hasError ? INVALID_CODE_TEXT : null}
           onChangeText={changeText}
-          onPaste={submitText}
         />
       ) : (
         <View style={styles.camera}>
-          <QrViewfinder hint="Point the camera at a theme's QR code" onCode={handleCameraText} />
+          <QrViewfinder hint="Point at a theme's QR code" onCode={handleCameraText} />
         </View>
       )}
-    </StackScreen>
+    </ImportFrame>
   );
 }
 
-const styles = StyleSheet.create({camera: {flexGrow: 1, minHeight: 240}});
+const styles = StyleSheet.create({camera: {flexGrow: 1, minHeight: 220}});

@@ -1,11 +1,7 @@
-import {useEffect, useRef, useState, type ComponentRef} from 'react';
-import {View, type ScrollView} from 'react-native';
+import {View} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
-import {useReducedMotion} from '../../components/useReducedMotion';
-
-/** The distance, in dp, that stays visible before the selected chip. */
-const LEADING_MARGIN = 180;
+import {useCenteredSelection} from '../../components/useCenteredSelection';
 
 interface ChoiceChipsProps<Value extends string> {
   label: string;
@@ -23,31 +19,21 @@ export function ChoiceChips<Value extends string>({
   value,
   onChange,
 }: ChoiceChipsProps<Value>) {
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
-  const scrollOffset = Math.max(0, (offsets[value] ?? 0) - LEADING_MARGIN);
-
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({x: scrollOffset, animated: !isMotionReduced});
-  }, [scrollOffset, isMotionReduced]);
+  const {scrollViewRef, onViewportLayout, onItemLayout} = useCenteredSelection(value);
 
   return (
-    <ChipRow label={label} isScrollable scrollViewRef={scrollViewRef}>
-      {values.map(option => (
-        <View
-          key={option}
-          onLayout={({nativeEvent: {layout}}) =>
-            setOffsets(current => ({...current, [option]: layout.x}))
-          }
-        >
-          <Chip
-            title={titles[option]}
-            isSelected={option === value}
-            onPress={() => onChange(option)}
-          />
-        </View>
-      ))}
-    </ChipRow>
+    <View onLayout={onViewportLayout}>
+      <ChipRow label={label} isScrollable scrollViewRef={scrollViewRef}>
+        {values.map(option => (
+          <View key={option} onLayout={event => onItemLayout(option, event)}>
+            <Chip
+              title={titles[option]}
+              isSelected={option === value}
+              onPress={() => onChange(option)}
+            />
+          </View>
+        ))}
+      </ChipRow>
+    </View>
   );
 }

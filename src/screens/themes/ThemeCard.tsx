@@ -4,6 +4,7 @@ import {Badge} from '../../components/Badge';
 import {Icon} from '../../components/Icon';
 import {PressTarget} from '../../components/PressTarget';
 import {Text} from '../../components/Text';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import type {Theme} from '../../domain/theme';
 import {isThemeLocked} from '../../domain/themes/isThemeLocked';
 import {SPACING} from '../../theme/dimensions';
@@ -24,6 +25,7 @@ export const ThemeCard = memo(function GalleryCard({
   isPro,
   onPress,
 }: ThemeCardProps) {
+  const hasLargeText = useHasLargeText();
   const isLocked = isThemeLocked(theme, isPro);
   const label = [theme.name, isActive && 'active', isLocked && 'needs Pro']
     .filter(Boolean)
@@ -36,7 +38,7 @@ export const ThemeCard = memo(function GalleryCard({
       style={[styles.card, {width: size}]}
     >
       <ThemeThumbnail theme={theme} size={size} />
-      <View style={styles.caption}>
+      <View style={[styles.caption, hasLargeText && styles.wrapping]}>
         <Text variant="label" numberOfLines={1} style={styles.name}>
           {theme.name}
         </Text>
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
-  name: {flex: 1},
+  wrapping: {flexWrap: 'wrap'},
+  name: {flexGrow: 1, flexShrink: 1},
 });

@@ -1,8 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {colord, type HsvColor} from 'colord';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {BackHandler, ScrollView, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
+import {useBackHandler} from '../../../components/useBackHandler';
 import {formatHexColor} from '../../../domain/themes/color';
 import {useColors} from '../../../theme/ColorsContext';
 import {RADIUS, SPACING} from '../../../theme/dimensions';
@@ -21,7 +22,7 @@ interface ColorPickerProps {
 
 export function ColorPicker({title, color, onChange, onClose}: ColorPickerProps) {
   const colors = useColors();
-  const isFocused = useIsFocused();
+  useBackHandler(onClose, useIsFocused());
   // A gray or black hex color has no hue, so the thumbs follow the dragged HSV value instead.
   const [draggedHsv, setDraggedHsv] = useState<HsvColor | null>(null);
   const hsv =
@@ -31,17 +32,6 @@ export function ColorPicker({title, color, onChange, onClose}: ColorPickerProps)
     setDraggedHsv(newHsv);
     onChange(formatHexColor(colord(newHsv)));
   }
-
-  const handleBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    if (isFocused) {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
-      return () => subscription.remove();
-    }
-  }, [isFocused]);
 
   return (
     <ScrollView
