@@ -46,7 +46,11 @@ export function ProfileChip({profile, isActive, isRoomy, onLayout}: ProfileChipP
       style={styles.target}
     >
       <View style={[styles.pill, isRoomy && styles.roomyPill, getControlStyle(style, isActive)]}>
-        {hasIcon && <Icon name={profile.icon} size={13} color={color} />}
+        {hasIcon && (
+          <View>
+            <Icon name={profile.icon} size={13} color={color} />
+          </View>
+        )}
         <PanelText
           variant="label"
           color={color}

@@ -206,6 +206,16 @@ describe('the profile editor', () => {
     expect(runtime.dataStore.getState().profiles).toEqual([]);
   });
 
+  test('keeps the brightness level through a switch to Leave and back', async () => {
+    await openEditor('Work');
+
+    await pressControl('radio', 'Brightness: Leave');
+    await pressControl('radio', 'Brightness: Set');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', {name: /^Edit Work, Vibrate · 70%/})).toBeOnTheScreen();
+  });
+
   test('asks before it discards changes', async () => {
     await openEditor('Work');
     await typeName('Office');

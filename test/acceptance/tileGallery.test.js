@@ -20,6 +20,15 @@ test('the gallery groups its tiles', async () => {
   expect(screen.getAllByRole('heading', {name: titles})).toHaveLength(5);
 });
 
+test('another tile can be added while the last one is still selected', async () => {
+  await openGallery();
+  await pressButton('Add Alarm');
+
+  await pressButton('Add tile');
+
+  expect(screen.getByRole('button', {name: 'Alarm, already added'})).toBeOnTheScreen();
+});
+
 test('a search finds both tiles and apps', async () => {
   await openGallery({setUp: phone => phone.apps.install({label: 'Battery Guru'})});
 

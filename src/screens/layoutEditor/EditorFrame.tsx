@@ -4,7 +4,7 @@ import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-c
 import {useColors} from '../../theme/ColorsContext';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {StackScreen} from '../shared/StackScreen';
-import {useEditorWindow} from './useEditorWindow';
+import {useHasTwoColumns} from '../shared/useHasTwoColumns';
 
 const TITLE = 'Layout';
 const SIDEBAR_WIDTH = 380;
@@ -20,7 +20,7 @@ interface EditorFrameProps {
 export function EditorFrame({actions, topControls, bottomControls, children}: EditorFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const {hasTwoColumns} = useEditorWindow();
+  const hasTwoColumns = useHasTwoColumns();
 
   if (!hasTwoColumns) {
     return (

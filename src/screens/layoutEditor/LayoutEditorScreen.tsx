@@ -6,6 +6,7 @@ import {useSnackbar} from '../../components/useSnackbar';
 import {applyDraft} from '../../domain/layoutEditing/layoutDraft';
 import {useRuntime} from '../../services/hooks';
 import {useDiscardGuard} from '../shared/useDiscardGuard';
+import {useHasTwoColumns} from '../shared/useHasTwoColumns';
 import {useSaveAction} from '../shared/useSaveAction';
 import {ActivePanelStyle} from './ActivePanelStyle';
 import {LayoutCanvas} from './canvas/LayoutCanvas';
@@ -19,7 +20,7 @@ import {OpeningControls} from './opening/OpeningControls';
 import {OpeningPreview} from './opening/OpeningPreview';
 import {LayoutToolbar} from './toolbar/LayoutToolbar';
 import {TileToolbar} from './toolbar/TileToolbar';
-import {useEditorWindow} from './useEditorWindow';
+import {useIsCompactEditor} from './useIsCompactEditor';
 import {useLayoutEditor} from './useLayoutEditor';
 
 type EditorView = 'canvas' | 'list' | 'opening';
@@ -33,8 +34,8 @@ export function LayoutEditorScreen() {
   const {discardDialog, leaveScreen} = useDiscardGuard(editor.hasChanges);
   const [view, setView] = useState<EditorView>('canvas');
   const [isGalleryOpen, setIsGalleryOpen] = useState(false);
-  const {isCompact, hasTwoColumns} = useEditorWindow();
-  const isGridInToolbar = isCompact && !hasTwoColumns;
+  const hasTwoColumns = useHasTwoColumns();
+  const isGridInToolbar = useIsCompactEditor() && !hasTwoColumns;
   const openGallery = () => setIsGalleryOpen(true);
 
   function saveDraft() {

@@ -8,7 +8,7 @@ import {PanelGrid} from '../../../panel/PanelGrid';
 import {type Fit, ScaleToFit} from '../../../panel/ScaleToFit';
 import {RADIUS, SPACING} from '../../../theme/dimensions';
 import {Backdrop} from '../Backdrop';
-import {useEditorWindow} from '../useEditorWindow';
+import {useIsCompactEditor} from '../useIsCompactEditor';
 import type {LayoutEditor} from '../useLayoutEditor';
 import {CanvasTile} from './CanvasTile';
 import {FreeCells} from './FreeCells';
@@ -18,7 +18,7 @@ import {TilesOnlyPanel} from './TilesOnlyPanel';
 import {useTileDrag} from './useTileDrag';
 
 export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
-  const {isCompact} = useEditorWindow();
+  const isCompact = useIsCompactEditor();
   const Surface = isCompact ? TilesOnlyPanel : Panel;
   const [fit, setFit] = useState<Fit>({scale: 1, left: 0, top: 0});
   const [gridTop, setGridTop] = useState(0);

@@ -2,6 +2,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {PressTarget} from '../../../components/PressTarget';
 import {RowContent} from '../../../components/RowContent';
+import {useHasLargeText} from '../../../components/useHasLargeText';
 import {getTileSize, type TilePlacement} from '../../../domain/layout';
 import {formatTileSize} from '../../../domain/layoutEditing/describeLayout';
 import {TILE_CATALOG} from '../../../domain/tileCatalog';
@@ -33,6 +34,8 @@ export function TileRow({
   onLift,
 }: TileRowProps) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const sizeText = formatTileSize(getTileSize(tile));
   const app = findTileApp(tile, editor.installedApps);
   const isSelected = editor.selectedTile?.id === tile.id;
   const isOutlined = isLifted || isSelected;
@@ -62,7 +65,8 @@ export function TileRow({
           title={editor.getTileName(tile)}
           icon={app ? undefined : TILE_CATALOG[tile.key].icon}
           leading={app && <AppIcon uri={app.iconUri} size={20} />}
-          value={formatTileSize(getTileSize(tile))}
+          subtitle={hasLargeText ? sizeText : undefined}
+          value={hasLargeText ? undefined : sizeText}
         />
       </PressTarget>
       {/* TalkBack uses the row's move actions instead. */}

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {PressTarget} from '../../../components/PressTarget';
 import {Sheet} from '../../../components/Sheet';
+import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import {type Profile, PROFILE_ICONS} from '../../../domain/profile';
 import {useColors} from '../../../theme/ColorsContext';
 import {RADIUS, SPACING} from '../../../theme/dimensions';
@@ -14,6 +15,7 @@ interface IconSheetProps {
 
 export function IconSheet({selectedIcon, onSelect, onClose}: IconSheetProps) {
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Sheet title="Icon" onClose={onClose}>
@@ -31,7 +33,7 @@ export function IconSheet({selectedIcon, onSelect, onClose}: IconSheetProps) {
                 onSelect(icon);
                 onClose();
               }}
-              style={styles.cell}
+              style={[styles.cell, isShortWindow && styles.narrowCell]}
             >
               <View
                 style={[styles.disc, {backgroundColor: isSelected ? colors.accent : colors.fill}]}
@@ -49,6 +51,7 @@ export function IconSheet({selectedIcon, onSelect, onClose}: IconSheetProps) {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
   cell: {width: '25%', alignItems: 'center', paddingVertical: SPACING.sm},
+  narrowCell: {width: '12.5%', minWidth: 64, flexGrow: 1},
   disc: {
     width: 56,
     height: 56,

@@ -1,14 +1,17 @@
 import isEqual from 'fast-deep-equal';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
+import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import {useSnackbar} from '../../../components/useSnackbar';
 import {findBuiltInProfile, findNameError, type Profile} from '../../../domain/profile';
 import {listSchedulePermissions} from '../../../domain/profiles/listSchedulePermissions';
 import {useData, useRuntime} from '../../../services/hooks';
 import {deleteProfile, saveProfile} from '../../../services/profiles/editProfiles';
+import {SPACING} from '../../../theme/dimensions';
 import type {ScreenProps} from '../../routes';
 import {StackScreen} from '../../shared/StackScreen';
 import {useDiscardGuard} from '../../shared/useDiscardGuard';
@@ -24,6 +27,7 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
   const runSave = useSaveAction();
   const showSnackbar = useSnackbar();
   const requestPermissions = useRequestPermissions();
+  const isShortWindow = useIsShortWindow();
   const {savedProfile, profile, schedules, hasChanges, changeProfile, setSchedules} =
     useProfileDraft(route.params.profileId);
   const {discardDialog, leaveScreen} = useDiscardGuard(hasChanges);
@@ -61,11 +65,24 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
   return (
     <StackScreen
       title={savedProfile?.name ?? 'New profile'}
+      actions={
+        isShortWindow && (
+          <Button
+            title="Save"
+            variant="filled"
+            isCompact
+            onPress={save}
+            style={styles.appBarButton}
+          />
+        )
+      }
       footer={
-        <ButtonRow>
-          <Button title="Cancel" onPress={navigation.goBack} />
-          <Button title="Save" variant="filled" onPress={save} />
-        </ButtonRow>
+        !isShortWindow && (
+          <ButtonRow>
+            <Button title="Cancel" onPress={navigation.goBack} />
+            <Button title="Save" variant="filled" onPress={save} />
+          </ButtonRow>
+        )
       }
     >
       <NameAndIconFields
@@ -84,7 +101,7 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
         <RowGroup>
           {defaults ? (
             <Row
-              icon="rotate-ccw"
+              icon="refresh-ccw"
               title="Reset to default"
               subtitle="Keeps the schedules"
               isDisabled={isEqual(profile, defaults)}
@@ -105,3 +122,5 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({appBarButton: {marginRight: SPACING.md}});
