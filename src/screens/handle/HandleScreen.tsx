@@ -1,5 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {Deferred} from '../../components/Deferred';
 import {useSnackbar} from '../../components/useSnackbar';
 import {DEFAULT_HANDLE_CONFIG} from '../../domain/handle';
 import {getHandleSettings} from '../../services/handle/getHandleSettings';
@@ -49,7 +50,9 @@ export function HandleScreen() {
           <PanelOffNotice />
           <AppearanceSection {...editor} />
           <GestureSection {...editor} />
-          <GamesSection />
+          <Deferred>
+            <GamesSection />
+          </Deferred>
         </ScreenBody>
       </View>
     </StackScreen>
