@@ -1,4 +1,5 @@
 import {dragSlider} from '../../support/renderPanel';
+import {runAndSettle} from '../../support/startPhone';
 import {
   expectLabel,
   expectTileNotice,
@@ -90,7 +91,7 @@ export const TOGGLE_ROWS = [
     start: startWithTile('rotation'),
     act: tapTile('Auto-rotate'),
     expectFailure: expectRotationOn,
-    reset: ({phone}) => phone.display.setState({isAutoRotate: false}),
+    reset: ({phone}) => runAndSettle(() => phone.display.setState({isAutoRotate: false})),
     expectSuccess: ({phone}) => expect(phone.haptics.getEffects()).toEqual(['toggle']),
   },
 ];
