@@ -13,6 +13,19 @@ export const scenes = [
     run: page => page.evaluate(() => window.sidelight.phone.overlay.killService()),
   },
   {
+    name: 'status-unknown',
+    scenario: 'ready',
+    async run(page) {
+      await page.evaluate(() => {
+        const {phone} = window.sidelight;
+        phone.faults.inject('overlay', 'getState', 'unavailable');
+        phone.killProcess();
+        phone.screen.openOwnApp();
+      });
+      await page.getByRole('button', {name: 'Check again'}).waitFor();
+    },
+  },
+  {
     name: 'needs-permission',
     scenario: 'ready',
     run: page => page.evaluate(() => window.sidelight.phone.permissions.revoke('overlay')),
