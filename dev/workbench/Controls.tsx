@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import type {PresetName} from '../../test/fakes/presets';
 import {SwitchRow} from '../phone/SwitchRow';
-import type {PreviewOptions} from '../previewOptions';
+import {FONT_SCALES, type PreviewOptions} from '../previewOptions';
 import type {Simulator} from '../simulator/startSimulator';
 import {usePhoneChanges} from '../simulator/usePhoneChanges';
 import {SelectRow} from './SelectRow';
@@ -16,6 +16,8 @@ const PRESET_OPTIONS: {value: PresetName; label: string}[] = [
   {value: 'xiaomi-30', label: 'Xiaomi, Android 11'},
   {value: 'basic-26', label: 'Basic, Android 8'},
 ];
+
+const FONT_SCALE_OPTIONS = FONT_SCALES.map(value => ({value, label: `${Number(value) * 100}%`}));
 
 const OWNERSHIP_OPTIONS = [
   {value: 'notOwned', label: 'Not bought'},
@@ -60,6 +62,12 @@ export function Controls({simulator, options, children}: ControlsProps) {
           value={options.preset}
           options={PRESET_OPTIONS}
           onChange={preset => setSearchParam('device', preset)}
+        />
+        <SelectRow
+          label="Font size"
+          value={String(options.fontScale)}
+          options={FONT_SCALE_OPTIONS}
+          onChange={fontScale => setSearchParam('fontScale', fontScale)}
         />
         <label className="row">
           Clock

@@ -4,6 +4,7 @@ import {Button} from './Button';
 import {ButtonRow} from './ButtonRow';
 import {DialogSurface} from './modal/DialogSurface';
 import {ModalPortal} from './modal/ModalPortal';
+import {ModalTitle} from './modal/ModalTitle';
 import {Text} from './Text';
 
 interface ConfirmDialogProps {
@@ -37,9 +38,7 @@ export function ConfirmDialog({
       render={progress => (
         <DialogSurface label={title} progress={progress}>
           <View style={styles.texts}>
-            <Text role="heading" variant="subtitle">
-              {title}
-            </Text>
+            <ModalTitle title={title} />
             <Text tone="secondary">{message}</Text>
           </View>
           <ButtonRow>

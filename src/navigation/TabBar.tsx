@@ -1,7 +1,9 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SnackbarAnchor} from '../components/snackbar/SnackbarAnchor';
 import {useIsLandscape} from '../screens/shared/useIsLandscape';
 import {useColors} from '../theme/ColorsContext';
 import {CONTENT_COLUMN, SPACING, TAB_RAIL_WIDTH} from '../theme/dimensions';
@@ -9,7 +11,7 @@ import {TabBarItem} from './TabBarItem';
 
 export function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps) {
   const colors = useColors();
-  const isFocused = useIsFocused();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isRail = useIsLandscape();
 
   function selectTab({key, name}: {key: string; name: string}) {
@@ -43,11 +45,14 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
     );
   }
   return (
-    <SnackbarAnchor isActive={isFocused} style={[frameStyle, {paddingRight: insets.right}]}>
+    <View
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[frameStyle, {paddingRight: insets.right}]}
+    >
       <View role="tablist" style={styles.bar}>
         {items}
       </View>
-    </SnackbarAnchor>
+    </View>
   );
 }
 

@@ -18,6 +18,7 @@ export function useLaunchTargets(): void {
   const navigation = useNavigation();
   const modals = useModalRegistry();
   const panelFlow = usePanelFlow();
+  const {markLaunchHandled} = panelFlow;
   const requestPermission = useRequestPermission();
 
   const showTarget = useEffectEvent((target: LaunchTarget) => {
@@ -67,7 +68,7 @@ export function useLaunchTargets(): void {
         ignoreFailure(takeTarget());
       }
     });
-    ignoreFailure(takeTarget());
+    ignoreFailure(takeTarget().finally(markLaunchHandled));
     return unsubscribe;
-  }, [appWindow]);
+  }, [appWindow, markLaunchHandled]);
 }

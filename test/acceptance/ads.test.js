@@ -30,6 +30,12 @@ test('a flow that began in the panel shows no ad', async () => {
   expect(queryAd()).toBeNull();
 });
 
+test('Home shows no ad before Android has said what the app was launched for', async () => {
+  await renderPhone({setUp: phone => phone.faults.inject('appWindow', 'takeLaunchTarget', 'hang')});
+
+  expect(queryAd()).toBeNull();
+});
+
 test('the open panel shows no ad to a user without Pro', async () => {
   await renderPanel();
 

@@ -1,7 +1,8 @@
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {Animated, BackHandler, Pressable, StyleSheet, View} from 'react-native';
+import {useEffect, useMemo, useState} from 'react';
+import {Animated, Pressable, StyleSheet, View} from 'react-native';
 import {ColorsContext, useColors} from '../../theme/ColorsContext';
 import {EXIT_DURATION_MS, SPRINGS} from '../../theme/motion';
+import {useBackHandler} from '../useBackHandler';
 import {useReducedMotion} from '../useReducedMotion';
 import type {ModalEntry} from './ModalContext';
 
@@ -37,16 +38,7 @@ export function ModalLayer({entry, isOpen, isTop, onExited}: ModalLayerProps) {
     return () => animation.stop();
   }, [id, isMotionReduced, isOpen, onExited, progress]);
 
-  const handleBack = useEffectEvent(() => {
-    entry.onDismiss();
-    return true;
-  });
-  useEffect(() => {
-    if (isTop) {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
-      return () => subscription.remove();
-    }
-  }, [isTop]);
+  useBackHandler(() => entry.onDismiss(), isTop);
 
   return (
     <View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isTop && styles.inert]}>

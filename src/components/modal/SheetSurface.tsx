@@ -4,7 +4,7 @@ import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-contex
 import {useColors} from '../../theme/ColorsContext';
 import {GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../theme/dimensions';
 import {SnackbarAnchor} from '../snackbar/SnackbarAnchor';
-import {Text} from '../Text';
+import {ModalTitle} from './ModalTitle';
 import {useDragToDismiss} from './useDragToDismiss';
 
 export interface SheetContentProps {
@@ -58,11 +58,7 @@ export function SheetSurface({
       >
         <View {...panHandlers} style={styles.header}>
           <View style={[styles.grip, {backgroundColor: colors.outline}]} />
-          {!isTitleHidden && (
-            <Text role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-          )}
+          {!isTitleHidden && <ModalTitle title={title} numberOfLines={2} style={styles.title} />}
         </View>
         {isFullHeight ? (
           <View style={styles.fill}>{children}</View>

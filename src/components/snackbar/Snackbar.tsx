@@ -9,6 +9,8 @@ import type {SnackbarMessage} from './SnackbarContext';
 
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 8000;
+/** The snackbar covers the screen and does not scroll. */
+const MAX_FONT_SCALE = 1.5;
 
 interface SnackbarProps {
   message: SnackbarMessage;
@@ -40,7 +42,12 @@ export function Snackbar({message: {text, action}, onDismiss}: SnackbarProps) {
         {backgroundColor: colors.inverse, opacity: progress, transform: [{translateY}]},
       ]}
     >
-      <Text role="alert" color={colors.onInverse} style={styles.text}>
+      <Text
+        role="alert"
+        color={colors.onInverse}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
       {action && (
@@ -52,7 +59,11 @@ export function Snackbar({message: {text, action}, onDismiss}: SnackbarProps) {
           }}
           style={styles.action}
         >
-          <Text color={colors.onInverse} style={styles.actionTitle}>
+          <Text
+            color={colors.onInverse}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.actionTitle}
+          >
             {action.title}
           </Text>
         </PressTarget>
@@ -72,6 +83,7 @@ const styles = StyleSheet.create({
   text: {flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14},
   action: {
     minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '45%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,

@@ -7,6 +7,7 @@ import {getHandleSettings} from '../../services/handle/getHandleSettings';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {ScreenBody} from '../shared/ScreenBody';
 import {StackScreen} from '../shared/StackScreen';
+import {useIsLandscape} from '../shared/useIsLandscape';
 import {AppearanceSection} from './AppearanceSection';
 import {GamesSection} from './GamesSection';
 import {GestureSection} from './GestureSection';
@@ -19,10 +20,10 @@ const LANDSCAPE_PREVIEW_RATIO = 0.66;
 const MAX_PREVIEW_HEIGHT = 400;
 
 export function HandleScreen() {
-  const {width, height} = useWindowDimensions();
+  const {height} = useWindowDimensions();
   const showSnackbar = useSnackbar();
   const editor = useHandleEditor();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const previewHeight = height * (isLandscape ? LANDSCAPE_PREVIEW_RATIO : PORTRAIT_PREVIEW_RATIO);
 
   function resetHandle() {

@@ -3,13 +3,13 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
-import {StepNumber} from '../../components/StepNumber';
+import {StepList} from '../../components/StepList';
 import {useDevice} from '../../device/DeviceContext';
 import {PERMISSION_CATALOG} from '../../domain/permissionCatalog';
 import {canBeRestricted} from '../../domain/permissionPages';
+import {SheetHeading} from '../shared/SheetHeading';
 import {getObstacleHelp} from './obstacleHelp';
 import {PermissionExplanation} from './PermissionExplanation';
-import {PermissionHeading} from './PermissionHeading';
 import type {PermissionRequest} from './permissionRequest';
 import {usePermissionSteps} from './usePermissionSteps';
 
@@ -37,7 +37,7 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
         </ButtonRow>
       }
     >
-      <PermissionHeading icon={icon} title={title} summary={summary} />
+      <SheetHeading icon={icon} title={title} summary={summary} />
       {!help && <PermissionExplanation definition={definition} />}
       {!help && mayBeRestricted && (
         <RowGroup>
@@ -49,13 +49,7 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
           />
         </RowGroup>
       )}
-      {help && help.instructions.length > 0 && (
-        <RowGroup>
-          {help.instructions.map((text, index) => (
-            <Row key={text} leading={<StepNumber value={index + 1} />} title={text} />
-          ))}
-        </RowGroup>
-      )}
+      {help && help.instructions.length > 0 && <StepList steps={help.instructions} />}
     </Sheet>
   );
 }

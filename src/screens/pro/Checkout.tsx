@@ -1,19 +1,19 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, type ButtonProps} from '../../components/Button';
 import type {ProStatus} from '../../services/pro/proPurchase';
 import {SPACING} from '../../theme/dimensions';
+import {useIsLandscape} from '../shared/useIsLandscape';
 import {getCheckoutMessage} from './checkoutMessages';
 import {CheckoutNotice} from './CheckoutNotice';
 import {useCheckout} from './useCheckout';
 import {usePrice} from './usePrice';
 
 export function Checkout({status}: {status: Exclude<ProStatus, 'owned'>}) {
-  const {width, height} = useWindowDimensions();
   const price = usePrice();
   const {step, purchase, restore} = useCheckout();
   const message = getCheckoutMessage(status, step, price.status);
   const isRestoring = step === 'restoring';
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const buttonStyle = isLandscape && styles.rowButton;
 
   function getMainButton(): ButtonProps {

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {findTheme} from '../../domain/themes/resolveTheme';
 import {useData} from '../../services/hooks';
@@ -8,13 +8,14 @@ import {SPACING} from '../../theme/dimensions';
 import type {ScreenProps} from '../routes';
 import {Headline} from '../shared/Headline';
 import {StackScreen} from '../shared/StackScreen';
+import {useIsLandscape} from '../shared/useIsLandscape';
 import {Checkout} from './Checkout';
 import {ProBenefits} from './ProBenefits';
 import {ThemeShowcase} from './ThemeShowcase';
 import {useProStatus} from './useProStatus';
 
 export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
-  const {width, height} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const status = useProStatus();
   const savedThemes = useData(data => data.themes);
   const {themeId} = route.params;
@@ -48,7 +49,7 @@ export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
         )
       }
     >
-      {width > height ? (
+      {isLandscape ? (
         <View style={styles.columns}>
           <View style={styles.column}>{showcase}</View>
           <View style={styles.column}>

@@ -5,18 +5,19 @@ import {type PanelFlow, PanelFlowContext} from './PanelFlowContext';
 
 export function PanelFlowProvider({children}: {children: ReactNode}) {
   const {appWindow} = useDevice();
-  const [isActive, setIsActive] = useState(false);
+  const [hasFlow, setHasFlow] = useState(false);
+  const [isLaunchHandled, setIsLaunchHandled] = useState(false);
   const latestFlowId = useRef(0);
 
   const cancel = useCallback(() => {
     latestFlowId.current += 1;
-    setIsActive(false);
+    setHasFlow(false);
   }, []);
 
   const begin = useCallback<PanelFlow['begin']>(
     onReturn => {
       const flowId = ++latestFlowId.current;
-      setIsActive(true);
+      setHasFlow(true);
       return () => {
         if (flowId === latestFlowId.current) {
           ignoreFailure(appWindow.moveToBack().finally(cancel).then(onReturn));
@@ -26,6 +27,12 @@ export function PanelFlowProvider({children}: {children: ReactNode}) {
     [appWindow, cancel],
   );
 
-  const panelFlow = useMemo(() => ({isActive, begin, cancel}), [isActive, begin, cancel]);
+  const markLaunchHandled = useCallback(() => setIsLaunchHandled(true), []);
+
+  const isActive = hasFlow || !isLaunchHandled;
+  const panelFlow = useMemo(
+    () => ({isActive, begin, cancel, markLaunchHandled}),
+    [isActive, begin, cancel, markLaunchHandled],
+  );
   return <PanelFlowContext value={panelFlow}>{children}</PanelFlowContext>;
 }

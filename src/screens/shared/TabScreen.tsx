@@ -1,6 +1,9 @@
+import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SnackbarAnchor} from '../../components/snackbar/SnackbarAnchor';
 import {Text} from '../../components/Text';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
@@ -17,6 +20,8 @@ interface TabScreenProps extends ScreenBodyProps {
 
 export function TabScreen({title, actions, footer, isScrollable = true, children}: TabScreenProps) {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const tabBarHeight = useBottomTabBarHeight();
   // In landscape the tab bar is a side rail, which does not cover the bottom inset.
   const isBesideRail = useIsLandscape();
   const paddingBottom = isBesideRail ? insets.bottom : 0;
@@ -36,7 +41,13 @@ export function TabScreen({title, actions, footer, isScrollable = true, children
         {actions}
       </View>
       <ScreenBody isScrollable={isScrollable}>{children}</ScreenBody>
-      <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
+      <SnackbarAnchor
+        isActive={isFocused}
+        bottomOffset={isBesideRail ? 0 : tabBarHeight}
+        style={[styles.footer, {paddingBottom}]}
+      >
+        {footer}
+      </SnackbarAnchor>
     </ScreenFrame>
   );
 }

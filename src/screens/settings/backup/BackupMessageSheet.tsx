@@ -1,6 +1,6 @@
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
-import {PermissionHeading} from '../../permission/PermissionHeading';
+import {SheetHeading} from '../../shared/SheetHeading';
 import type {BackupMessage} from './backupMessages';
 
 export function BackupMessageSheet({message, onClose}: {message: BackupMessage; onClose(): void}) {
@@ -11,7 +11,7 @@ export function BackupMessageSheet({message, onClose}: {message: BackupMessage; 
       footer={<Button title="OK" variant="filled" onPress={onClose} />}
       onClose={onClose}
     >
-      <PermissionHeading icon="alert-triangle" title={message.title} summary={message.text} />
+      <SheetHeading icon="alert-triangle" title={message.title} summary={message.text} />
     </Sheet>
   );
 }

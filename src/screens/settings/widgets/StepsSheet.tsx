@@ -1,8 +1,6 @@
 import {Button} from '../../../components/Button';
-import {Row} from '../../../components/Row';
-import {RowGroup} from '../../../components/RowGroup';
 import {Sheet} from '../../../components/Sheet';
-import {StepNumber} from '../../../components/StepNumber';
+import {StepList} from '../../../components/StepList';
 
 interface StepsSheetProps {
   title: string;
@@ -18,11 +16,7 @@ export function StepsSheet({title, steps, onClose}: StepsSheetProps) {
       footer={<Button title="Got it" variant="filled" onPress={onClose} />}
       onClose={onClose}
     >
-      <RowGroup>
-        {steps.map((step, index) => (
-          <Row key={step} title={step} leading={<StepNumber value={index + 1} />} />
-        ))}
-      </RowGroup>
+      <StepList steps={steps} />
     </Sheet>
   );
 }

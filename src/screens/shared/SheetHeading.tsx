@@ -1,17 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {IconDisc} from '../../components/IconDisc';
+import {ModalTitle} from '../../components/modal/ModalTitle';
 import {Text} from '../../components/Text';
 import type {IconName} from '../../domain/icon';
 import {SPACING} from '../../theme/dimensions';
-import {useIsLandscape} from '../shared/useIsLandscape';
+import {useIsLandscape} from './useIsLandscape';
 
-interface PermissionHeadingProps {
+interface SheetHeadingProps {
   icon: IconName;
   title: string;
   summary: string;
 }
 
-export function PermissionHeading({icon, title, summary}: PermissionHeadingProps) {
+/** Opens a sheet that has `isTitleHidden`. */
+export function SheetHeading({icon, title, summary}: SheetHeadingProps) {
   const isLandscape = useIsLandscape();
 
   return (
@@ -21,9 +23,7 @@ export function PermissionHeading({icon, title, summary}: PermissionHeadingProps
           <IconDisc name={icon} />
         </View>
       )}
-      <Text role="heading" aria-live="polite" variant="subtitle" style={styles.title}>
-        {title}
-      </Text>
+      <ModalTitle title={title} style={styles.title} />
       <Text tone="secondary" style={styles.summary}>
         {summary}
       </Text>
