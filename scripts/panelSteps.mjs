@@ -26,6 +26,26 @@ export function changeSettings(page, changes) {
   );
 }
 
+/** Adds a profile that changes nothing for each name. Their ids are `profile-0`, `profile-1`, ... */
+export function addProfiles(page, names) {
+  const profiles = names.map((name, index) => ({
+    id: `profile-${index}`,
+    name,
+    builtIn: false,
+    icon: 'star',
+    ringMode: 'leave',
+    brightness: null,
+    dnd: 'leave',
+    rotation: 'leave',
+    themeId: null,
+    createdAt: '2027-01-01T00:00:00.000Z',
+  }));
+  return page.evaluate(added => {
+    const {dataStore} = window.sidelight.runtime;
+    dataStore.commit({profiles: [...dataStore.getState().profiles, ...added]});
+  }, profiles);
+}
+
 export function pressButton(page, name) {
   return getPanelWindow(page).getByRole('button', {name}).click();
 }

@@ -1,3 +1,5 @@
+import {addProfiles, changeSettings} from '../panelSteps.mjs';
+
 export const scenes = [
   {name: 'first-launch'},
   {name: 'running', scenario: 'ready'},
@@ -51,6 +53,30 @@ export const scenes = [
         phone.screen.openOwnApp();
       });
       await page.getByText('Some saved data was set aside').waitFor();
+    },
+  },
+  {
+    name: 'pro-with-long-names',
+    scenario: 'ready',
+    async run(page) {
+      await page.evaluate(() => window.sidelight.phone.billing.setOwnership('owned'));
+      await addProfiles(page, ['Weekend at the summer cottage']);
+      await changeSettings(page, {
+        isPro: true,
+        activeThemeId: 'voltage',
+        activeProfileId: 'profile-0',
+      });
+    },
+  },
+  {
+    name: 'render-error',
+    async run(page) {
+      await page.evaluate(() => {
+        const {device} = window.sidelight.runtime;
+        device.info = {...device.info, brand: null};
+      });
+      await page.getByRole('button', {name: 'Setup check'}).click();
+      await page.getByText('Something went wrong').waitFor();
     },
   },
 ];

@@ -12,7 +12,7 @@ async function openSettings(page, ...buttonNames) {
 
 async function pickSavedBackup(page) {
   await openSettings(page, 'Back up to a file', /^Save$/, 'Restore from a file', /\.json$/);
-  await page.getByText('Backup saved.').waitFor({state: 'hidden'});
+  await page.getByText('Backup saved').waitFor({state: 'hidden'});
 }
 
 async function pickFile(page, file) {

@@ -17,6 +17,15 @@ export const scenes = [
   {name: 'check-fresh', device: 'xiaomi-30', run: openSetupCheck},
   {name: 'check-ready', scenario: 'ready', run: openSetupCheck},
   {
+    name: 'check-loading',
+    async run(page) {
+      await openSetupCheck(page);
+      await page.evaluate(() =>
+        window.sidelight.runtime.deviceStore.setState({permissions: undefined}),
+      );
+    },
+  },
+  {
     name: 'check-failed',
     async run(page) {
       await openSetupCheck(page);

@@ -46,7 +46,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={[styles.target, isCompact && styles.compactTarget, style]}
     >
       <View
         style={[
@@ -68,6 +68,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: {minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  compactTarget: {paddingVertical: SPACING.xs},
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

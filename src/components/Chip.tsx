@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
   pill: {

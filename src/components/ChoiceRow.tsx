@@ -1,4 +1,5 @@
 import {useColors} from '../theme/ColorsContext';
+import {CheckMark} from './CheckMark';
 import {Icon} from './Icon';
 import {PressTarget} from './PressTarget';
 import {getRowLabel, RowContent, type RowContentProps} from './RowContent';
@@ -28,8 +29,7 @@ export function ChoiceRow({
       onPress={() => onPress()}
     >
       <RowContent {...contentProps}>
-        {isSelected && <Icon name={isMultiSelect ? 'check-square' : 'check'} />}
-        {!isSelected && isMultiSelect && <Icon name="square" color={colors.outline} />}
+        {isMultiSelect ? <CheckMark isChecked={isSelected} /> : isSelected && <Icon name="check" />}
       </RowContent>
     </PressTarget>
   );

@@ -28,7 +28,7 @@ export function EmptyState({icon, title, message, action}: EmptyStateProps) {
           </Text>
         )}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.action} {...action} />}
     </View>
   );
 }
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   texts: {maxWidth: 320, gap: SPACING.xs},
+  action: {minWidth: 160},
   centered: {textAlign: 'center'},
 });

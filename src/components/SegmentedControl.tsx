@@ -68,6 +68,7 @@ export function SegmentedControl<Value extends string | number>({
             color={index === selectedIndex ? colors.onAccent : colors.textSecondary}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.6}
           >
             {option.title}
           </Text>

@@ -26,13 +26,13 @@ describe('backing up', () => {
 
     const date = phone.clock.getState().localDateTime.slice(0, 10);
     expect(phone.documents.getFiles()).toMatchObject([{name: `sidelight-backup-${date}.json`}]);
-    expect(screen.getByText('Backup saved.')).toBeOnTheScreen();
+    expect(screen.getByText('Backup saved')).toBeOnTheScreen();
   });
 
   test('reports no success after a cancel', async () => {
     await backUp(false);
 
-    expect(screen.queryByText('Backup saved.')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Backup saved')).not.toBeOnTheScreen();
   });
 
   test('names a theme whose image is missing and still saves', async () => {

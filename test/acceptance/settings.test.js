@@ -95,7 +95,7 @@ describe('Add to Quick Settings', () => {
 
     await pressButton(/^Add to Quick Settings/);
 
-    expect(screen.getByText('Added to Quick Settings.')).toBeOnTheScreen();
+    expect(screen.getByText('Added to Quick Settings')).toBeOnTheScreen();
   });
 
   test('says when the tile is already there', async () => {
@@ -103,7 +103,7 @@ describe('Add to Quick Settings', () => {
 
     await pressButton(/^Add to Quick Settings/);
 
-    expect(screen.getByText("It's already in Quick Settings.")).toBeOnTheScreen();
+    expect(screen.getByText('Already in Quick Settings')).toBeOnTheScreen();
   });
 
   test('gives the manual steps before API 33', async () => {

@@ -83,7 +83,7 @@ describe('shortcuts', () => {
     const {phone} = await renderOverOtherApp({data, settings: {shortcutApps: {timer: TUNES}}});
 
     await longPressTile('Timer');
-    await pressButton("Use the phone's default");
+    await pressButton('Use default');
 
     expect(getForegroundPackage(phone)).toBe('com.example.clock');
   });

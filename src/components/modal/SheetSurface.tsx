@@ -3,6 +3,7 @@ import {Animated, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../../theme/ColorsContext';
 import {GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../theme/dimensions';
+import {BOTTOM_FADE_HEIGHT, BottomFade} from '../BottomFade';
 import {SnackbarAnchor} from '../snackbar/SnackbarAnchor';
 import {ModalTitle} from './ModalTitle';
 import {useDragToDismiss} from './useDragToDismiss';
@@ -63,13 +64,16 @@ export function SheetSurface({
         {isFullHeight ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            <BottomFade />
+          </>
         )}
         <SnackbarAnchor style={{paddingBottom: insets.bottom}}>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
@@ -93,11 +97,11 @@ const styles = StyleSheet.create({
   grip: {width: 32, height: 4, borderRadius: RADIUS.pill, opacity: 0.6},
   title: {textAlign: 'center', userSelect: 'none'},
   scrollView: {flexGrow: 0},
-  content: {gap: SPACING.lg, paddingHorizontal: GUTTER, paddingBottom: SPACING.md},
+  content: {gap: SPACING.lg, paddingHorizontal: GUTTER, paddingBottom: BOTTOM_FADE_HEIGHT},
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
 });

@@ -14,7 +14,7 @@ import type {Ads} from './Ads';
 /** Below this window width per unit of font scale, a chevron replaces the button. */
 const MIN_WIDTH_FOR_BUTTON = 360;
 
-// The banner does not scroll, so large text must not let it cover Home.
+// The banner can be pinned, so large text must not let it cover Home.
 const TEXT_PROPS = {color: '#FFFFFF', numberOfLines: 1, maxFontSizeMultiplier: 1.3};
 
 function HouseBanner() {

@@ -33,7 +33,7 @@ export const GamesSection = memo(function Games() {
     (packageName: string, label: string) => {
       if (saveApp(packageName, false)) {
         const action = {title: 'Undo', onPress: () => saveApp(packageName, true)};
-        showSnackbar({text: `Removed ${label}`, action});
+        showSnackbar({text: `${label} removed`, action});
       }
     },
     [saveApp, showSnackbar],

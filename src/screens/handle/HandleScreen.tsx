@@ -38,7 +38,9 @@ export function HandleScreen() {
     <StackScreen
       title="Handle"
       isScrollable={false}
-      actions={<Button title="Reset" label="Reset handle" variant="text" onPress={resetHandle} />}
+      actions={
+        <Button title="Reset" label="Reset handle" variant="text" isCompact onPress={resetHandle} />
+      }
     >
       <View style={[styles.fill, isLandscape && styles.row]}>
         <View style={isLandscape ? styles.previewBeside : styles.previewAbove}>

@@ -4,6 +4,7 @@ import {AdSlot} from '../ads/AdSlot';
 import {HOUSE_ADS} from '../ads/HouseBanner';
 import {GuideLink} from '../guide/GuideLink';
 import {TabScreen} from '../shared/TabScreen';
+import {useIsTallWindow} from '../shared/useIsTallWindow';
 import {DamagedDataNotice} from './DamagedDataNotice';
 import {FirstLaunchCard} from './FirstLaunchCard';
 import {HandleRow} from './HandleRow';
@@ -19,9 +20,12 @@ export function HomeScreen() {
   const service = usePanelService();
   const hasCompletedSetup = useData(({settings}) => settings.hasCompletedSetup);
   const isFirstLaunch = !hasCompletedSetup && service.status === 'off';
+  // The ad scrolls with the content wherever it would push the main button out of view.
+  const isAdPinned = useIsTallWindow() && !isFirstLaunch;
+  const adSlot = <AdSlot ads={HOUSE_ADS} />;
 
   return (
-    <TabScreen title="Sidelight" actions={<SettingsButton />} footer={<AdSlot ads={HOUSE_ADS} />}>
+    <TabScreen title="Sidelight" actions={<SettingsButton />} footer={isAdPinned && adSlot}>
       <DamagedDataNotice />
       {isFirstLaunch ? <FirstLaunchCard service={service} /> : <StatusCard service={service} />}
       {service.status === 'stopped' && <GuideLink />}
@@ -34,6 +38,7 @@ export function HomeScreen() {
         <SetupCheckRow />
         <ProRow />
       </RowGroup>
+      {!isAdPinned && adSlot}
     </TabScreen>
   );
 }

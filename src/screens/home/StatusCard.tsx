@@ -11,6 +11,8 @@ import type {HomeStatus, PanelService} from './usePanelService';
 
 /** At font scale 1. In a narrower window the status would not fit beside the miniature. */
 const MIN_SIDE_BY_SIDE_WIDTH = 275;
+/** Keeps the profile chip on one line. */
+const MIN_DETAILS_WIDTH = 168;
 
 export function StatusCard({service}: {service: PanelService}) {
   const {status, turnOn, turnOff, openPanel, checkAgain} = service;
@@ -28,9 +30,9 @@ export function StatusCard({service}: {service: PanelService}) {
       action: {title: 'Check again', onPress: checkAgain},
     },
     running: ready,
-    off: {...ready, message: 'Turn it on to get the handle on the edge of your screen.'},
+    off: {...ready, message: 'Turn it on to bring back your edge handle.'},
     stopped: {
-      message: 'Your phone closed Sidelight in the background.',
+      message: 'Your phone closed it in the background.',
       action: {title: 'Restart', onPress: turnOn},
     },
     needsPermission: {
@@ -45,7 +47,7 @@ export function StatusCard({service}: {service: PanelService}) {
       {status !== 'needsPermission' && (
         <PanelMiniature style={isStacked ? styles.wideMiniature : styles.miniature} />
       )}
-      <View style={styles.details}>
+      <View style={[styles.details, !isStacked && styles.besideMiniature]}>
         <StatusHeader status={status} onTurnOn={turnOn} onTurnOff={turnOff} />
         <Text tone="secondary" style={styles.message}>
           {message}
@@ -60,8 +62,9 @@ export function StatusCard({service}: {service: PanelService}) {
 const styles = StyleSheet.create({
   card: {columnGap: SPACING.sm, padding: 10},
   sideBySide: {flexDirection: 'row'},
-  miniature: {width: '38%', maxWidth: 150, minHeight: 184},
+  miniature: {width: '38%', maxWidth: 150, flexShrink: 1, minHeight: 184},
   wideMiniature: {height: 184},
-  details: {flexGrow: 1, flexShrink: 1, paddingLeft: 6, paddingRight: SPACING.xs},
+  besideMiniature: {flex: 1, minWidth: MIN_DETAILS_WIDTH},
+  details: {paddingLeft: 6, paddingRight: SPACING.xs},
   message: {flexGrow: 1, marginBottom: SPACING.xs},
 });

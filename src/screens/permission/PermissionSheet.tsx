@@ -1,12 +1,15 @@
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {StepList} from '../../components/StepList';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {useDevice} from '../../device/DeviceContext';
 import {PERMISSION_CATALOG} from '../../domain/permissionCatalog';
 import {canBeRestricted} from '../../domain/permissionPages';
+import {SPACING} from '../../theme/dimensions';
 import {SheetHeading} from '../shared/SheetHeading';
 import {getObstacleHelp} from './obstacleHelp';
 import {PermissionExplanation} from './PermissionExplanation';
@@ -21,6 +24,8 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
   const {icon, title, summary} = help ?? definition;
   const actionTitle = help ? help.actionTitle : (definition.consentTitle ?? 'Continue');
   const mayBeRestricted = request.wasDenied && canBeRestricted(request.key, apiLevel);
+  const hasDetails = !help || help.instructions.length > 0;
+  const hasColumns = useIsShortWindow() && hasDetails;
   const dismiss = () => request.finish('dismissed');
 
   return (
@@ -37,19 +42,36 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
         </ButtonRow>
       }
     >
-      <SheetHeading icon={icon} title={title} summary={summary} />
-      {!help && <PermissionExplanation definition={definition} />}
-      {!help && mayBeRestricted && (
-        <RowGroup>
-          <Row
-            icon="help-circle"
-            title="Is the switch grayed out?"
-            hasChevron
-            onPress={showRestrictedHelp}
-          />
-        </RowGroup>
-      )}
-      {help && help.instructions.length > 0 && <StepList steps={help.instructions} />}
+      <View style={hasColumns ? styles.columns : styles.stack}>
+        <View style={hasColumns && styles.headingColumn}>
+          {' '}
+          <SheetHeading icon={icon} title={title} summary={summary} />
+        </View>
+        {hasDetails && (
+          <View style={[styles.stack, hasColumns && styles.detailsColumn]}>
+            {' '}
+            {!help && <PermissionExplanation definition={definition} />}
+            {!help && mayBeRestricted && (
+              <RowGroup>
+                <Row
+                  icon="help-circle"
+                  title="Is the switch grayed out?"
+                  hasChevron
+                  onPress={showRestrictedHelp}
+                />
+              </RowGroup>
+            )}
+            {help && <StepList steps={help.instructions} />}
+          </View>
+        )}
+      </View>{' '}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: {gap: SPACING.lg},
+  columns: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  headingColumn: {flex: 2},
+  detailsColumn: {flex: 3},
+});

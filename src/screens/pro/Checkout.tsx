@@ -55,6 +55,6 @@ export function Checkout({status}: {status: Exclude<ProStatus, 'owned'>}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row-reverse', gap: SPACING.sm},
+  row: {flexDirection: 'row-reverse', gap: SPACING.xl},
   rowButton: {flex: 1},
 });

@@ -32,7 +32,7 @@ export function ThemeShowcase({themes}: {themes: readonly Theme[]}) {
         backdrop={<ThemeCollage themes={nextThemes} height={height} />}
       />
       <View style={styles.caption}>
-        <Text variant="label" numberOfLines={1} style={styles.name}>
+        <Text variant="label" style={styles.name}>
           {theme.name}
         </Text>
         <Text variant="caption" tone="secondary" isTabular>

@@ -2,8 +2,14 @@ import {Button} from '../../components/Button';
 import {useSnackbar} from '../../components/useSnackbar';
 import {useDevice} from '../../device/DeviceContext';
 
+interface ScanPictureButtonProps {
+  /** For the app bar: a text button. */
+  isCompact?: boolean;
+  onCodes(texts: string[]): void;
+}
+
 /** Decodes a picture from the gallery. `onCodes` gets at least one text. */
-export function ScanPictureButton({onCodes}: {onCodes(texts: string[]): void}) {
+export function ScanPictureButton({isCompact = false, onCodes}: ScanPictureButtonProps) {
   const {qrCodes} = useDevice();
   const showSnackbar = useSnackbar();
 
@@ -21,5 +27,13 @@ export function ScanPictureButton({onCodes}: {onCodes(texts: string[]): void}) {
       .then(handleResult, () => showSnackbar({text: "Couldn't read that picture. Try another."}));
   }
 
-  return <Button title="Scan a picture" icon="image" onPress={scanPicture} />;
+  return (
+    <Button
+      title="Scan a picture"
+      icon="image"
+      variant={isCompact ? 'text' : 'tonal'}
+      isCompact={isCompact}
+      onPress={scanPicture}
+    />
+  );
 }

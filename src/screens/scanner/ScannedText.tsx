@@ -12,7 +12,7 @@ export function ScannedText({text, host}: {text: string; host?: string}) {
       {host !== undefined && (
         <View accessible aria-label={`Opens ${host}`} style={styles.hostRow}>
           <Icon name="globe" />
-          <Text variant="heading" style={styles.host}>
+          <Text variant="heading" maxFontSizeMultiplier={1.5} style={styles.host}>
             {host}
           </Text>
         </View>

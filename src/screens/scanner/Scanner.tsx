@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useHaptics} from '../../components/useHaptics';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {GUTTER, SPACING} from '../../theme/dimensions';
 import {StackScreen} from '../shared/StackScreen';
 import {QrViewfinder} from './QrViewfinder';
@@ -12,6 +13,7 @@ const RESCAN_DELAY_MS = 2_000;
 
 export function Scanner() {
   const performHaptic = useHaptics();
+  const isShortWindow = useIsShortWindow();
   // A picture can hold several codes, which show one after another.
   const [texts, setTexts] = useState<string[]>([]);
   const [text, ...laterTexts] = texts;
@@ -34,11 +36,14 @@ export function Scanner() {
     setTexts(laterTexts);
   }
 
+  const pictureButton = <ScanPictureButton isCompact={isShortWindow} onCodes={showCodes} />;
+
   return (
     <StackScreen
       title="QR scanner"
       isScrollable={false}
-      footer={<ScanPictureButton onCodes={showCodes} />}
+      actions={isShortWindow && pictureButton}
+      footer={!isShortWindow && pictureButton}
     >
       <View style={styles.viewfinder}>
         <QrViewfinder

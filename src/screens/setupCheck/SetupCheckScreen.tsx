@@ -1,4 +1,4 @@
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {useDeviceState, useRuntime} from '../../services/hooks';
 import {useColors} from '../../theme/ColorsContext';
@@ -21,13 +21,20 @@ export function SetupCheckScreen() {
           icon="alert-circle"
           title="Couldn't check permissions"
           message="Android didn't say what is allowed."
-          action={{title: 'Try again', onPress: mirrors.permissions.refresh}}
+          action={{title: 'Try again', variant: 'filled', onPress: mirrors.permissions.refresh}}
         />
       )}
       {!check && !hasReadFailed && (
-        <ActivityIndicator aria-label="Checking permissions" size="large" color={colors.text} />
+        <ActivityIndicator
+          aria-label="Checking permissions"
+          size="large"
+          color={colors.text}
+          style={styles.spinner}
+        />
       )}
       <GuideLink />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({spinner: {flexGrow: 1}});

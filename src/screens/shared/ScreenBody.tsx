@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {BOTTOM_FADE_HEIGHT, BottomFade} from '../../components/BottomFade';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 
 export interface ScreenBodyProps {
@@ -16,13 +17,17 @@ export function ScreenBody({isScrollable = true, children}: ScreenBodyProps) {
     return <View style={styles.fill}>{children}</View>;
   }
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={styles.fill}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.fill}>
+      {' '}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      <BottomFade />
+    </View>
   );
 }
 
@@ -34,6 +39,6 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
+    paddingBottom: BOTTOM_FADE_HEIGHT,
   },
 });

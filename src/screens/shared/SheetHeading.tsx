@@ -4,7 +4,7 @@ import {ModalTitle} from '../../components/modal/ModalTitle';
 import {Text} from '../../components/Text';
 import type {IconName} from '../../domain/icon';
 import {SPACING} from '../../theme/dimensions';
-import {useIsLandscape} from './useIsLandscape';
+import {useIsTallWindow} from './useIsTallWindow';
 
 interface SheetHeadingProps {
   icon: IconName;
@@ -14,11 +14,11 @@ interface SheetHeadingProps {
 
 /** Opens a sheet that has `isTitleHidden`. */
 export function SheetHeading({icon, title, summary}: SheetHeadingProps) {
-  const isLandscape = useIsLandscape();
+  const isTallWindow = useIsTallWindow();
 
   return (
     <View style={styles.heading}>
-      {!isLandscape && (
+      {isTallWindow && (
         <View style={styles.icon}>
           <IconDisc name={icon} />
         </View>

@@ -32,7 +32,13 @@ export function StackScreen({
     <ScreenFrame>
       <View style={[styles.appBar, isScrollable && CONTENT_COLUMN]}>
         <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
-        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}

@@ -42,9 +42,9 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
     <StackScreen
       title={`App for ${label}`}
       isScrollable={false}
-      footer={
+      actions={
         chosenName !== undefined && (
-          <Button title="Use the phone's default" onPress={() => chooseApp(null)} />
+          <Button title="Use default" variant="text" isCompact onPress={() => chooseApp(null)} />
         )
       }
     >

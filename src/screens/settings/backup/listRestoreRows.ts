@@ -21,7 +21,9 @@ function createCountRow(icon: IconName, noun: string, count: number, currentCoun
     icon,
     title: count === 0 ? `No ${noun}s` : formatCount(count, noun),
     subtitle:
-      currentCount === 0 ? 'You have none now' : `Replaces your ${formatCount(currentCount, noun)}`,
+      currentCount === 0
+        ? 'Nothing to replace'
+        : `Replaces your ${formatCount(currentCount, noun)}`,
   };
 }
 

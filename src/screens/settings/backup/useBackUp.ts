@@ -28,7 +28,7 @@ export function useBackUp(showMessage: (message: BackupMessage) => void) {
     if (themesWithoutImage.length > 0) {
       showMessage(describeMissingImages(themesWithoutImage));
     } else {
-      showSnackbar({text: 'Backup saved.'});
+      showSnackbar({text: 'Backup saved'});
     }
   }
 

@@ -47,7 +47,7 @@ export function useRestore(showMessage: (message: BackupMessage) => void) {
     setState({step: 'restoring'});
     const undo = await restoreBackup(runtime, backup);
     reset();
-    showSnackbar({text: 'Backup restored.', action: {title: 'Undo', onPress: () => runSave(undo)}});
+    showSnackbar({text: 'Backup restored', action: {title: 'Undo', onPress: () => runSave(undo)}});
   }
 
   return {

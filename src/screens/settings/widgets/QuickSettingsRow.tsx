@@ -14,8 +14,8 @@ const MANUAL_STEPS = [
 ];
 
 const RESULT_TEXTS = {
-  added: 'Added to Quick Settings.',
-  alreadyAdded: "It's already in Quick Settings.",
+  added: 'Added to Quick Settings',
+  alreadyAdded: 'Already in Quick Settings',
 };
 
 export function QuickSettingsRow() {
@@ -35,12 +35,7 @@ export function QuickSettingsRow() {
 
   return (
     <>
-      <Row
-        icon="sliders"
-        title={TITLE}
-        subtitle="Open the panel from the notification shade"
-        onPress={addTile}
-      />
+      <Row icon="sliders" title={TITLE} subtitle="A tile that opens your panel" onPress={addTile} />
       {areStepsShown && (
         <StepsSheet title={TITLE} steps={MANUAL_STEPS} onClose={() => setAreStepsShown(false)} />
       )}
