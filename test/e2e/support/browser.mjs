@@ -57,7 +57,7 @@ export async function openPhonePage(browser, previewUrl, options = {}) {
   });
   await page.goto(url.href);
   try {
-    await page.waitForFunction(() => window.sidelight);
+    await page.waitForFunction(() => window.sidelight, null, {timeout: LOAD_TIMEOUT_MS});
   } catch (error) {
     await closePhonePage(page);
     throw error;
