@@ -3,14 +3,15 @@ import {BackHandler} from 'react-native';
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
 const HEADER_BUTTON_SELECTOR = '.app-window :is([aria-label="Back"], [aria-label="Close"])';
+const UNSELECTED_HOME_TAB_SELECTOR = '[role="tab"][aria-label="Home"]:not([aria-selected="true"])';
 
-/** React Navigation ignores BackHandler in a browser, so the screen's own button stands in. */
-function clickHeaderButton(): boolean {
-  const button = [...document.querySelectorAll<HTMLElement>(HEADER_BUTTON_SELECTOR)].findLast(
+/** React Navigation ignores BackHandler in a browser, so a control with the same effect stands in. */
+function clickControl(selector: string): boolean {
+  const control = [...document.querySelectorAll<HTMLElement>(selector)].findLast(
     element => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
   );
-  button?.click();
-  return button !== undefined;
+  control?.click();
+  return control !== undefined;
 }
 
 /**
@@ -25,6 +26,10 @@ export function installBackHandler(): () => boolean {
   };
   return () => {
     const event = {type: 'hardwareBackPress', timeStamp: performance.now()};
-    return [...listeners].reverse().some(listener => listener(event)) || clickHeaderButton();
+    return (
+      [...listeners].reverse().some(listener => listener(event)) ||
+      clickControl(HEADER_BUTTON_SELECTOR) ||
+      clickControl(UNSELECTED_HOME_TAB_SELECTOR)
+    );
   };
 }

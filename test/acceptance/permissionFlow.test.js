@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {installBackButton, pressButton} from '../support/appActions';
+import {getTile, press} from '../support/renderPanel';
 import {renderPhone} from '../support/renderPhone';
 import {runAndSettle} from '../support/startPhone';
 
@@ -195,4 +196,15 @@ describe('a permission granted in a dialog', () => {
 
     expect(queryHeading('Allow it in Settings')).toBeOnTheScreen();
   });
+});
+
+test('a request from a panel that was opened on Home ends on Home', async () => {
+  const setUp = phone => phone.permissions.revoke('dndAccess');
+  const {phone} = await renderPhone({isReady: true, setUp});
+  await pressButton('Open panel');
+  await press(getTile('Do Not Disturb'));
+
+  await pressButton('Not now');
+
+  expect(phone.screen.getForeground()).toEqual({type: 'ownApp'});
 });

@@ -31,6 +31,16 @@ test('Back leaves a stacked screen', async () => {
   await waitUntil(async () => expect(await page.getByRole('tablist').isVisible()).toBe(true));
 });
 
+test('Back on another tab returns to Home', async () => {
+  const page = await openPhone();
+  await page.getByRole('tab', {name: 'Profiles'}).click();
+
+  await pressBack(page);
+
+  const homeTab = page.getByRole('tab', {name: 'Home', selected: true});
+  await waitUntil(async () => expect(await homeTab.isVisible()).toBe(true));
+});
+
 test('the panel opens after a reboot', async () => {
   const page = await openPhone({scenario: 'ready'});
 

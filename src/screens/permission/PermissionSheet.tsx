@@ -44,12 +44,10 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
     >
       <View style={hasColumns ? styles.columns : styles.stack}>
         <View style={hasColumns && styles.headingColumn}>
-          {' '}
           <SheetHeading icon={icon} title={title} summary={summary} />
         </View>
         {hasDetails && (
           <View style={[styles.stack, hasColumns && styles.detailsColumn]}>
-            {' '}
             {!help && <PermissionExplanation definition={definition} />}
             {!help && mayBeRestricted && (
               <RowGroup>

@@ -5,8 +5,8 @@ export interface PanelFlow {
   /** No ad shows while this is true. At launch it is true until `markLaunchHandled` is called. */
   isActive: boolean;
   /**
-   * Stable. The returned function ends the flow and reveals the app that the user was in, unless a
-   * later flow has replaced it. `onReturn` is called once that app has been revealed.
+   * Stable. The returned function ends the flow and reveals the app that the user was in, which can
+   * be this one, unless a later flow has replaced it. `onReturn` is called once that app shows.
    */
   begin(onReturn?: () => Promise<void>): () => void;
   /** Stable. Ends the flow and stays in the app. */

@@ -1,10 +1,13 @@
 import {useCallback, useMemo, useRef, useState, type ReactNode} from 'react';
-import {useDevice} from '../../device/DeviceContext';
+import {useRuntime} from '../../services/hooks';
 import {ignoreFailure} from '../../services/ignoreFailure';
+import {leaveApp} from '../../services/leaveApp';
 import {type PanelFlow, PanelFlowContext} from './PanelFlowContext';
+import {useIsPanelOverApp} from './useIsPanelOverApp';
 
 export function PanelFlowProvider({children}: {children: ReactNode}) {
-  const {appWindow} = useDevice();
+  const runtime = useRuntime();
+  const isPanelOverApp = useIsPanelOverApp();
   const [hasFlow, setHasFlow] = useState(false);
   const [isLaunchHandled, setIsLaunchHandled] = useState(false);
   const latestFlowId = useRef(0);
@@ -17,14 +20,16 @@ export function PanelFlowProvider({children}: {children: ReactNode}) {
   const begin = useCallback<PanelFlow['begin']>(
     onReturn => {
       const flowId = ++latestFlowId.current;
+      const shouldStayInApp = isPanelOverApp.current;
       setHasFlow(true);
       return () => {
         if (flowId === latestFlowId.current) {
-          ignoreFailure(appWindow.moveToBack().finally(cancel).then(onReturn));
+          const exit = shouldStayInApp ? Promise.resolve() : leaveApp(runtime);
+          ignoreFailure(exit.finally(cancel).then(onReturn));
         }
       };
     },
-    [appWindow, cancel],
+    [runtime, isPanelOverApp, cancel],
   );
 
   const markLaunchHandled = useCallback(() => setIsLaunchHandled(true), []);

@@ -18,7 +18,6 @@ export function ScreenBody({isScrollable = true, children}: ScreenBodyProps) {
   }
   return (
     <View style={styles.fill}>
-      {' '}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.fill}

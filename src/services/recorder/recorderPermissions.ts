@@ -1,5 +1,4 @@
 import type {PermissionKey} from '../../domain/permission';
-import {isAppShowing} from '../../store/deviceStore';
 import type {Notice} from '../notice';
 import {readGrant} from '../readGrant';
 import type {Runtime} from '../runtime';
@@ -17,19 +16,6 @@ export async function requestRecorderPermission(runtime: Runtime, key: Permissio
   runtime.recorderStore.setState({awaitedPermission: key});
 }
 
-function waitUntilAppHidden({deviceStore}: Runtime): Promise<void> {
-  return new Promise(resolve => {
-    const unsubscribe = deviceStore.subscribe(resolveIfHidden);
-    function resolveIfHidden() {
-      if (!isAppShowing(deviceStore.getState())) {
-        unsubscribe();
-        resolve();
-      }
-    }
-    resolveIfHidden();
-  });
-}
-
 /** Reopens the panel at the recorder's sheet, if that is where the request for `key` began. */
 export async function returnToRecorder(runtime: Runtime, key: PermissionKey): Promise<void> {
   const {device, dataStore, recorderStore} = runtime;
@@ -42,7 +28,5 @@ export async function returnToRecorder(runtime: Runtime, key: PermissionKey): Pr
   if (key === 'microphone' && !isGranted) {
     dataStore.commit({recorder: {...dataStore.getState().recorder, audio: 'none'}});
   }
-  // The Activity's exit moves the focus, and a focus loss closes the panel.
-  await waitUntilAppHidden(runtime);
   await device.overlay.openPanel();
 }
