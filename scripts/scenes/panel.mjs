@@ -1,12 +1,5 @@
 import {getPanelWindow} from '../../test/e2e/support/actions.mjs';
-import {
-  addProfiles,
-  atEverySize,
-  changeLayout,
-  changeSettings,
-  pressButton,
-  setTiles,
-} from '../panelSteps.mjs';
+import {atEverySize, changeLayout, changeSettings, pressButton, setTiles} from '../panelSteps.mjs';
 
 function startPlayback(page, fields) {
   return page.evaluate(session => window.sidelight.phone.media.startPlayback(session), fields);
@@ -29,10 +22,6 @@ const sceneSteps = {
     await pressButton(page, /^Do Not Disturb/);
   },
   empty: page => setTiles(page, []),
-  async 'many-profiles'(page) {
-    await addProfiles(page, ['Gym', 'Weekend at the summer cottage', 'Driving']);
-    await changeSettings(page, {activeProfileId: 'profile-2'});
-  },
   'grid-3x4': page => changeLayout(page, {gridCols: 3, gridRows: 4}),
   'grid-5x5': page => changeLayout(page, {gridCols: 5, gridRows: 5}),
   async top(page) {

@@ -1,7 +1,7 @@
 import {readdirSync} from 'node:fs';
 import {basename, join} from 'node:path';
 import {launchBrowser, VIEWPORTS} from './support/browser.mjs';
-import {findClippedPanelTexts, findControlDefects} from './support/controls.mjs';
+import {findClippedPanelLabels, findControlDefects} from './support/controls.mjs';
 import {inspectScene} from './support/inspectScene.mjs';
 
 const SCENE_DIRECTORY = join(__dirname, '../../scripts/scenes');
@@ -33,5 +33,5 @@ test.concurrent.each(scenes)(
 );
 
 test.concurrent.each(panelScenes)('no label in %s is clipped at 320 dp', async (_name, scene) => {
-  expect(await inspectAtSize(scene, VIEWPORTS.small, findClippedPanelTexts)).toEqual([]);
+  expect(await inspectAtSize(scene, VIEWPORTS.small, findClippedPanelLabels)).toEqual([]);
 });

@@ -64,17 +64,15 @@ export function SheetSurface({
         {isFullHeight ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scrollView}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-            <BottomFade />
-          </>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
         )}
+        {(!isFullHeight || Boolean(footer)) && <BottomFade />}
         <SnackbarAnchor style={{paddingBottom: insets.bottom}}>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </SnackbarAnchor>

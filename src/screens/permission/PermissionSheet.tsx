@@ -62,7 +62,7 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
             {help && <StepList steps={help.instructions} />}
           </View>
         )}
-      </View>{' '}
+      </View>
     </Sheet>
   );
 }

@@ -54,13 +54,27 @@ export async function findControlDefects(page) {
   );
 }
 
-/** The texts of the panel that are cut off or end in an ellipsis. */
-export function findClippedPanelTexts(page) {
-  return page
+/** Text that the user or another app supplies. It has any length, so it may end in an ellipsis. */
+function listExternalTexts(page) {
+  return page.evaluate(() => {
+    const {phone, runtime} = window.sidelight;
+    return [
+      ...phone.media.getSessions().flatMap(({title, artist, appName}) => [title, artist, appName]),
+      ...runtime.dataStore.getState().profiles.map(({name}) => name),
+    ];
+  });
+}
+
+/** The panel's own labels that are cut off or end in an ellipsis. */
+export async function findClippedPanelLabels(page) {
+  const externalTexts = await listExternalTexts(page);
+  // react-native-web gives every Text a `dir`.
+  const clippedTexts = await page
     .locator('.panel-window [dir="auto"]')
     .evaluateAll(elements =>
       elements
         .filter(element => element.scrollWidth > element.clientWidth)
         .map(element => element.textContent),
     );
+  return clippedTexts.filter(text => !externalTexts.includes(text));
 }
