@@ -26,24 +26,24 @@ export function changeSettings(page, changes) {
   );
 }
 
-/** Adds a profile that changes nothing for each name. Their ids are `profile-0`, `profile-1`, ... */
-export function addProfiles(page, names) {
-  const profiles = names.map((name, index) => ({
-    id: `profile-${index}`,
+/** Stores a profile for each `[name, icon]`, with the ids `own-0`, `own-1` and so on. */
+export function setOwnProfiles(page, entries) {
+  const profiles = entries.map(([name, icon], index) => ({
+    id: `own-${index}`,
     name,
+    icon,
     builtIn: false,
-    icon: 'star',
-    ringMode: 'leave',
-    brightness: null,
-    dnd: 'leave',
-    rotation: 'leave',
+    ringMode: 'vibrate',
+    brightness: 100,
+    dnd: 'off',
+    rotation: 'off',
     themeId: null,
-    createdAt: '2027-01-01T00:00:00.000Z',
+    createdAt: new Date(index).toISOString(),
   }));
-  return page.evaluate(added => {
-    const {dataStore} = window.sidelight.runtime;
-    dataStore.commit({profiles: [...dataStore.getState().profiles, ...added]});
-  }, profiles);
+  return page.evaluate(
+    items => window.sidelight.runtime.dataStore.commit({profiles: items}),
+    profiles,
+  );
 }
 
 export function pressButton(page, name) {

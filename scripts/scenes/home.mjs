@@ -1,4 +1,4 @@
-import {addProfiles, changeSettings} from '../panelSteps.mjs';
+import {changeSettings, setOwnProfiles} from '../panelSteps.mjs';
 
 export const scenes = [
   {name: 'first-launch'},
@@ -60,11 +60,11 @@ export const scenes = [
     scenario: 'ready',
     async run(page) {
       await page.evaluate(() => window.sidelight.phone.billing.setOwnership('owned'));
-      await addProfiles(page, ['Weekend at the summer cottage']);
+      await setOwnProfiles(page, [['Weekend at the summer cottage', 'sun']]);
       await changeSettings(page, {
         isPro: true,
         activeThemeId: 'voltage',
-        activeProfileId: 'profile-0',
+        activeProfileId: 'own-0',
       });
     },
   },

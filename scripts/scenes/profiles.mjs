@@ -1,3 +1,5 @@
+import {changeSettings, setOwnProfiles} from '../panelSteps.mjs';
+
 const WEEKDAYS = [1, 2, 3, 4, 5];
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
@@ -35,24 +37,9 @@ function storeWeek(page) {
   }, schedules);
 }
 
-function storeOwnProfiles(page) {
-  const profiles = OWN_PROFILES.map(([name, icon], index) => ({
-    id: `own-${index}`,
-    name,
-    icon,
-    builtIn: false,
-    ringMode: 'vibrate',
-    brightness: 100,
-    dnd: 'off',
-    rotation: 'off',
-    themeId: null,
-    createdAt: new Date(index).toISOString(),
-  }));
-  return page.evaluate(items => {
-    const {dataStore} = window.sidelight.runtime;
-    dataStore.commit({profiles: items});
-    dataStore.updateSettings({activeProfileId: 'own-1'});
-  }, profiles);
+async function storeOwnProfiles(page) {
+  await setOwnProfiles(page, OWN_PROFILES);
+  await changeSettings(page, {activeProfileId: 'own-1'});
 }
 
 async function openWeek(page) {

@@ -4,6 +4,7 @@ import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
+import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {useSnackbar} from '../../components/useSnackbar';
 import {getDetectionStatus, setHiddenInApp} from '../../services/handle/gameHiding';
 import {useData, useDeviceState, useRuntime} from '../../services/hooks';
@@ -17,6 +18,7 @@ export const GamesSection = memo(function Games() {
   const runtime = useRuntime();
   const requestPermission = useRequestPermission();
   const runSave = useSaveAction();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const showSnackbar = useSnackbar();
   const packageNames = useData(({handle}) => handle.hiddenInPackages);
   const status = useDeviceState(getDetectionStatus);
@@ -85,7 +87,10 @@ export const GamesSection = memo(function Games() {
         title="Hide the handle in"
         isFullHeight
         onClose={closePicker}
-        footer={<Button title="Done" variant="filled" onPress={closePicker} />}
+        // In landscape, a footer above the keyboard would cover the search field.
+        footer={
+          !isKeyboardVisible && <Button title="Done" variant="filled" onPress={closePicker} />
+        }
       >
         <AppPicker
           isMultiSelect

@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {IconButton} from '../../components/IconButton';
 import {useBackHandler} from '../../components/useBackHandler';
+import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
 import {fixThemeContrast} from '../../domain/themes/fixThemeContrast';
 import {useRuntime} from '../../services/hooks';
 import type {ScreenProps} from '../routes';
@@ -15,7 +16,6 @@ import {EditorPreview} from './EditorPreview';
 import {EditorSheets} from './EditorSheets';
 import {getInitialTheme} from './getInitialTheme';
 import {ReadabilityWarning} from './ReadabilityWarning';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 import {useThemeCommands} from './useThemeCommands';
 import {useThemeDraft} from './useThemeDraft';
 
