@@ -4,7 +4,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {RADIUS, SPACING} from '../../theme/dimensions';
 import {BackgroundControls} from './BackgroundControls';
 import {ColorControls} from './ColorControls';
-import {getColorField, type ColorKey} from './colorField';
+import type {ColorField, ColorKey} from './colorField';
 import {ColorPicker} from './colorPicker/ColorPicker';
 import {ShapeControls} from './ShapeControls';
 import type {ThemeDraft} from './useThemeDraft';
@@ -16,11 +16,16 @@ const TABS = [
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
 
+interface EditorControlsProps {
+  draft: ThemeDraft;
+  /** The color that the picker shows, or null for the tabs. */
+  pickerField: ColorField | null;
+  onPickColor(colorKey: ColorKey | null): void;
+}
+
 /** The color picker replaces the tabs instead of opening a sheet, which would dim the preview. */
-export function EditorControls({draft}: {draft: ThemeDraft}) {
+export function EditorControls({draft, pickerField, onPickColor}: EditorControlsProps) {
   const [tab, setTab] = useState<Tab>('background');
-  const [pickerKey, setPickerKey] = useState<ColorKey | null>(null);
-  const pickerField = pickerKey === null ? null : getColorField(draft.theme, pickerKey);
 
   if (pickerField) {
     return (
@@ -28,7 +33,7 @@ export function EditorControls({draft}: {draft: ThemeDraft}) {
         title={pickerField.title}
         color={pickerField.color}
         onChange={color => draft.edit(pickerField.createEdits(color))}
-        onClose={() => setPickerKey(null)}
+        onClose={() => onPickColor(null)}
       />
     );
   }
@@ -36,9 +41,9 @@ export function EditorControls({draft}: {draft: ThemeDraft}) {
     <>
       <SegmentedControl<Tab> label="Theme settings" options={TABS} value={tab} onChange={setTab} />
       <ScrollView key={tab} style={styles.scrollView}>
-        {tab === 'background' && <BackgroundControls draft={draft} onPickColor={setPickerKey} />}
+        {tab === 'background' && <BackgroundControls draft={draft} onPickColor={onPickColor} />}
         {tab === 'shape' && <ShapeControls draft={draft} />}
-        {tab === 'colors' && <ColorControls draft={draft} onPickColor={setPickerKey} />}
+        {tab === 'colors' && <ColorControls draft={draft} onPickColor={onPickColor} />}
       </ScrollView>
     </>
   );

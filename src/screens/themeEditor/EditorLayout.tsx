@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   landscape: {flexDirection: 'row'},
   preview: {flex: 1, gap: SPACING.xs},
   landscapePreview: {paddingBottom: SPACING.sm},
-  portraitControls: {height: CONTROLS_HEIGHT, maxHeight: '54%'},
+  portraitControls: {height: CONTROLS_HEIGHT, maxHeight: '57%'},
   landscapeControls: {width: '54%', maxWidth: 480},
   hidden: {display: 'none'},
 });

@@ -8,7 +8,9 @@ import {useRuntime} from '../../services/hooks';
 import type {ScreenProps} from '../routes';
 import {StackScreen} from '../shared/StackScreen';
 import {useHasTwoColumns} from '../shared/useHasTwoColumns';
+import {useIsTallWindow} from '../shared/useIsTallWindow';
 import {BlurNote} from './BlurNote';
+import {type ColorKey, getColorField} from './colorField';
 import {EditorButtons} from './EditorButtons';
 import {EditorControls} from './EditorControls';
 import {EditorLayout} from './EditorLayout';
@@ -28,6 +30,10 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
   const [isEnlargeRequested, setIsEnlargeRequested] = useState(false);
   const isPreviewEnlarged = isEnlargeRequested && !hasTwoColumns;
   const {theme} = draft;
+  const [pickerKey, setPickerKey] = useState<ColorKey | null>(null);
+  const pickerField = pickerKey === null ? null : getColorField(theme, pickerKey);
+  // On a small phone the color picker needs the footer's height for its swatches.
+  const hasRoomForFooter = useIsTallWindow() || pickerField === null || isPreviewEnlarged;
   useBackHandler(() => setIsEnlargeRequested(false), useIsFocused() && isPreviewEnlarged);
 
   function fixContrast() {
@@ -53,7 +59,7 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
           />
         </>
       }
-      footer={!hasTwoColumns && !isKeyboardVisible && buttons}
+      footer={!hasTwoColumns && !isKeyboardVisible && hasRoomForFooter && buttons}
     >
       <EditorLayout
         hasTwoColumns={hasTwoColumns}
@@ -70,7 +76,9 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
             {!isKeyboardVisible && <ReadabilityWarning theme={theme} onFix={fixContrast} />}
           </>
         }
-        controls={<EditorControls draft={draft} />}
+        controls={
+          <EditorControls draft={draft} pickerField={pickerField} onPickColor={setPickerKey} />
+        }
       />
       <EditorSheets draft={draft} commands={commands} />
       {commands.discardDialog}

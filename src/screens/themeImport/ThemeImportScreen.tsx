@@ -95,7 +95,9 @@ export function ThemeImportScreen({navigation}: ScreenProps<'ThemeImport'>) {
         />
       ) : (
         <View style={styles.camera}>
-          <QrViewfinder hint="Point at a theme's QR code" onCode={handleCameraText} />
+          <View style={StyleSheet.absoluteFill}>
+            <QrViewfinder hint="Point at a theme's QR code" onCode={handleCameraText} />
+          </View>
         </View>
       )}
     </ImportFrame>
