@@ -124,6 +124,14 @@ const sceneSteps = {
 
 export const scenes = [
   ...Object.entries(sceneSteps).map(([name, run]) => ({name, scenario: 'ready', run})),
+  {
+    name: 'first-apply',
+    async run(page) {
+      await openTab(page);
+      await press(page, 'Apply Night');
+      await page.getByRole('dialog').waitFor();
+    },
+  },
   {name: 'panel-chips', scenario: 'panel', run: page => press(page, 'Work profile')},
   {name: 'panel-many-chips', scenario: 'panel', run: storeOwnProfiles},
 ];

@@ -129,6 +129,25 @@ describe('the tab', () => {
   });
 });
 
+test('Allow access obtains each missing grant in turn, and then applies the profile', async () => {
+  const {phone} = await openTab({isReady: false});
+  await pressButton('Apply Night');
+
+  await pressButton('Allow access');
+  await pressButton('Continue');
+  await runAndSettle(() => phone.permissions.answerPage(true));
+  await pressButton('Continue');
+  await runAndSettle(() => phone.permissions.answerPage(true));
+
+  expect(screen.getByText('Night applied')).toBeOnTheScreen();
+});
+
+test('a week with one scheduled profile says how to end it', async () => {
+  await openTab({data: {schedules: [createSchedule('night', '22:00')]}});
+
+  expect(screen.getByText(/Schedule another to end it/)).toBeOnTheScreen();
+});
+
 describe('a partly applied profile', () => {
   test('lists each setting with what happened to it', async () => {
     await openTab({setUp: revoke('dndAccess')});

@@ -16,6 +16,9 @@ import {ScheduleAccessRow} from './ScheduleAccessRow';
 import {useUpcomingSwitch} from './useUpcomingSwitch';
 import {WeekTimeline} from './WeekTimeline';
 
+const ONE_PROFILE_HINT =
+  'A profile stays on until the next one starts. Schedule another to end it.';
+
 /** The week and the next switch, or the empty state. */
 export function ScheduleOverview() {
   const navigation = useNavigation();
@@ -28,6 +31,7 @@ export function ScheduleOverview() {
   const {next} = useUpcomingSwitch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const nextProfile = findProfile(data.profiles, next?.profileId ?? null);
+  const hasOneProfile = new Set(timeline?.flat().map(({profileId}) => profileId)).size === 1;
   const openPicker = () => setIsPickerOpen(true);
 
   function addSchedule(profileId: string) {
@@ -38,7 +42,7 @@ export function ScheduleOverview() {
   return (
     <>
       {timeline ? (
-        <RowGroup title="This week">
+        <RowGroup title="This week" footnote={hasOneProfile ? ONE_PROFILE_HINT : undefined}>
           {next && nextProfile && (
             <Row
               icon="clock"

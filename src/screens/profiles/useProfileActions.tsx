@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactNode, useRef, useState} from 'react';
 import {useHaptics} from '../../components/useHaptics';
 import {useSnackbar} from '../../components/useSnackbar';
+import type {PermissionKey} from '../../domain/permission';
 import {type ApplyReport, type Fix, listFailures} from '../../domain/profiles/applyReport';
 import {summarizeReport} from '../../domain/profiles/describeReport';
 import {SYSTEM_PAGES} from '../../domain/systemPages';
@@ -86,6 +87,15 @@ export function useProfileActions(): ProfileActions {
     }
   }
 
+  async function allowAccess(keys: readonly PermissionKey[]) {
+    for (const key of keys) {
+      if (!(await requestPermission(key))) {
+        break;
+      }
+    }
+    retry();
+  }
+
   useOnAppResume(() => {
     if (isOnSystemPage.current) {
       isOnSystemPage.current = false;
@@ -99,7 +109,12 @@ export function useProfileActions(): ProfileActions {
     runFix,
     showReport,
     resultSheet: shown && (
-      <ApplyResultSheet {...shown} onFix={runFix} onClose={() => setShown(null)} />
+      <ApplyResultSheet
+        {...shown}
+        onFix={runFix}
+        onAllowAccess={allowAccess}
+        onClose={() => setShown(null)}
+      />
     ),
   };
 }
