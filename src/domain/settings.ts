@@ -32,6 +32,8 @@ export const SettingsSchema = v.object({
   torchLevel: v.nullable(createIntegerSchema(1, 10_000)),
   /** Set while Do Not Disturb is on because this app chose silent mode. */
   ringModeBeforeSilent: v.nullable(v.picklist(RING_MODES)),
+  /** From API 35 each app has a DND rule of its own, and Android reports only their union. */
+  isOwnDndRuleOn: v.boolean(),
   /** The app that the user picked for a shortcut that had no handler. */
   shortcutApps: v.record(v.picklist(SHORTCUT_KEYS), PackageNameSchema),
   /** The recorder asks for the notification permission only once. */
@@ -53,6 +55,7 @@ export const DEFAULT_SETTINGS: Settings = {
   hapticsEnabled: true,
   torchLevel: null,
   ringModeBeforeSilent: null,
+  isOwnDndRuleOn: false,
   shortcutApps: {},
   hasOfferedRecorderNotifications: false,
 };

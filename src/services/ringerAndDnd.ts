@@ -1,4 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import type {Unsubscribe} from '../device/Observable';
+import type {Settings} from '../domain/settings';
 import type {RingMode} from '../domain/sound';
 import {subscribeToSelection} from '../store/subscribeToSelection';
 import {writeDnd, writeRingMode} from './deviceWrites';
@@ -8,10 +10,34 @@ import type {Runtime} from './runtime';
 // that off again. Another app's DND also reads as silent, and must not change the ring mode. So
 // `ringModeBeforeSilent` records that this app's own silent write is the cause.
 
-function storeRingModeBeforeSilent({dataStore}: Runtime, ringMode: RingMode | null) {
-  if (dataStore.getState().settings.ringModeBeforeSilent !== ringMode) {
-    dataStore.updateSettingsWhenPossible({ringModeBeforeSilent: ringMode});
+/** From this API level an app can end only its own DND rule. */
+const OWN_DND_RULE_API_LEVEL = 35;
+
+/** The ways in which this app holds DND on. */
+type DndCauses = Pick<Settings, 'ringModeBeforeSilent' | 'isOwnDndRuleOn'>;
+
+const NO_DND_CAUSES: DndCauses = {ringModeBeforeSilent: null, isOwnDndRuleOn: false};
+
+function getDndCauses({dataStore}: Runtime): DndCauses {
+  const {ringModeBeforeSilent, isOwnDndRuleOn} = dataStore.getState().settings;
+  return {ringModeBeforeSilent, isOwnDndRuleOn};
+}
+
+function storeDndCauses(runtime: Runtime, changes: Partial<DndCauses>) {
+  const causes = getDndCauses(runtime);
+  if (!isEqual({...causes, ...changes}, causes)) {
+    runtime.dataStore.updateSettingsWhenPossible(changes);
   }
+}
+
+export function hasSeparateDndRules({device}: Runtime): boolean {
+  return device.info.apiLevel >= OWN_DND_RULE_API_LEVEL;
+}
+
+/** Whether DND is on only by a rule of the user or of another app, which this app cannot end. */
+export function isDndForeign(runtime: Runtime): boolean {
+  const isOn = runtime.deviceStore.getState().dnd?.isOn === true;
+  return isOn && hasSeparateDndRules(runtime) && isEqual(getDndCauses(runtime), NO_DND_CAUSES);
 }
 
 async function readDnd({mirrors, deviceStore}: Runtime) {
@@ -25,19 +51,21 @@ export async function setRingMode(runtime: Runtime, ringMode: RingMode) {
   const result = await writeRingMode(runtime, ringMode);
   const couldTurnDndOn = ringMode === 'silent' && dnd?.isOn === false;
   if (couldTurnDndOn && (await readDnd(runtime))?.isOn) {
-    storeRingModeBeforeSilent(runtime, audio?.ringMode ?? 'ring');
+    storeDndCauses(runtime, {ringModeBeforeSilent: audio?.ringMode ?? 'ring'});
   }
   return result;
 }
 
-/** A predicted "off" clears `ringModeBeforeSilent`, so it is stored again when DND stays on. */
+/** A predicted "off" clears the causes, so they are stored again when DND stays on. */
 async function writeTrackedDnd(runtime: Runtime, isOn: boolean) {
-  const {ringModeBeforeSilent} = runtime.dataStore.getState().settings;
+  const causes = getDndCauses(runtime);
   try {
-    return await writeDnd(runtime, isOn);
+    const result = await writeDnd(runtime, isOn);
+    causes.isOwnDndRuleOn = isOn;
+    return result;
   } finally {
-    if (ringModeBeforeSilent !== null && runtime.deviceStore.getState().dnd?.isOn) {
-      storeRingModeBeforeSilent(runtime, ringModeBeforeSilent);
+    if (runtime.deviceStore.getState().dnd?.isOn) {
+      storeDndCauses(runtime, causes);
     }
   }
 }
@@ -62,14 +90,14 @@ export async function setDnd(runtime: Runtime, isOn: boolean) {
   return (await readDnd(runtime)) ?? result;
 }
 
-/** Clears `ringModeBeforeSilent` once DND is off, whoever turned it off. */
+/** Clears the causes once DND is off, whoever turned it off. */
 export function startDndTracking(runtime: Runtime): Unsubscribe {
   return subscribeToSelection(
     runtime.deviceStore,
     ({dnd}) => dnd?.isOn,
     isOn => {
       if (isOn === false) {
-        storeRingModeBeforeSilent(runtime, null);
+        storeDndCauses(runtime, NO_DND_CAUSES);
       }
     },
   );

@@ -1,5 +1,6 @@
 import {BUILT_IN_THEMES} from '../../src/domain/builtInThemes';
 import {applyProfile} from '../../src/services/profiles/applyProfile';
+import {pressToggle} from '../../src/services/tiles/toggles';
 import {PRESET_NAMES} from '../fakes/presets';
 import {createProfile, getPhoneSettings} from '../support/profileData';
 import {runAndSettle, startPhone} from '../support/startPhone';
@@ -134,6 +135,27 @@ describe("another app's DND", () => {
 
     expect(getPhoneSettings(phone)).toMatchObject({ringMode: 'silent', isDndOn: true});
   });
+
+  test('is the only rule left after Undo, so DND ends with it', async () => {
+    const {phone, runtime} = await startPhone({isReady: true});
+    phone.dnd.setExternalRule(true);
+    const {undo} = await applyProfile(runtime, 'night');
+
+    await undo();
+    phone.dnd.setExternalRule(false);
+
+    expect(phone.dnd.getState().isOn).toBe(false);
+  });
+});
+
+test('Undo keeps a DND that the panel had turned on', async () => {
+  const {phone, runtime} = await startPhone({isReady: true});
+  await pressToggle(runtime, 'dnd');
+  const {undo} = await applyProfile(runtime, 'night');
+
+  await undo();
+
+  expect(phone.dnd.getState().isOn).toBe(true);
 });
 
 test('DND off is not written when DND is already off', async () => {

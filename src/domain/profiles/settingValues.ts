@@ -19,6 +19,8 @@ export const SettingValuesSchema = v.partial(
   v.object({
     ringMode: v.picklist(RING_MODES),
     dnd: v.boolean(),
+    /** In values to restore: DND was on only by the rule of the user or of another app. */
+    isDndForeign: v.boolean(),
     brightness: BrightnessSchema,
     rotation: v.boolean(),
     theme: IdSchema,
@@ -45,6 +47,7 @@ export function mergeValues(preferred: SettingValues, fallback: SettingValues): 
   return {
     ringMode: preferred.ringMode ?? fallback.ringMode,
     dnd: preferred.dnd ?? fallback.dnd,
+    isDndForeign: (preferred.dnd === undefined ? fallback : preferred).isDndForeign,
     brightness: preferred.brightness ?? fallback.brightness,
     rotation: preferred.rotation ?? fallback.rotation,
     theme: preferred.theme ?? fallback.theme,

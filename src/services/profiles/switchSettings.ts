@@ -4,6 +4,7 @@ import {describeFailures, getReportTitle} from '../../domain/profiles/describeRe
 import {getThemeOutcome} from '../../domain/profiles/getThemeOutcome';
 import type {SettingValues} from '../../domain/profiles/settingValues';
 import {ignoreFailure} from '../ignoreFailure';
+import {isDndForeign} from '../ringerAndDnd';
 import type {Runtime} from '../runtime';
 import {readState} from './deviceAttempts';
 import {writeDisplay} from './writeDisplay';
@@ -13,9 +14,10 @@ export type SwitchRequest = Omit<ApplyReport, 'results'>;
 
 /** The phone's present values of the settings that `values` would change. */
 export async function readPreviousValues(
-  {mirrors, dataStore}: Runtime,
+  runtime: Runtime,
   values: SettingValues,
 ): Promise<SettingValues> {
+  const {mirrors, dataStore} = runtime;
   const [audio, dnd, display] = await Promise.all([
     readState(mirrors.audio),
     readState(mirrors.dnd),
@@ -25,6 +27,7 @@ export async function readPreviousValues(
   return {
     ringMode: values.ringMode && audio?.ringMode,
     dnd: values.dnd === undefined ? undefined : dnd?.isOn,
+    isDndForeign: values.dnd === undefined ? undefined : isDndForeign(runtime),
     brightness: values.brightness && (brightness ?? undefined),
     rotation: values.rotation === undefined ? undefined : display?.isAutoRotate,
     theme: values.theme && dataStore.getState().settings.activeThemeId,

@@ -3,15 +3,12 @@ import type {DeviceErrorCode} from '../../device/DeviceError';
 import type {Outcome, SettingResult} from '../../domain/profiles/applyReport';
 import type {SettingValues} from '../../domain/profiles/settingValues';
 import type {RingMode} from '../../domain/sound';
-import {setDnd, setRingMode, turnDndOffKeepingSilent} from '../ringerAndDnd';
+import {hasSeparateDndRules, setDnd, setRingMode, turnDndOffKeepingSilent} from '../ringerAndDnd';
 import type {Runtime} from '../runtime';
 import {attemptWrite, getFailureOutcome, readState, type WriteMode} from './deviceAttempts';
 
 // Some phones couple the two settings: silent mode turns DND on, another ring mode turns it off,
 // and DND makes the ring mode read as silent. So the ringer is written first and DND second.
-
-/** From this API level an app can end only its own DND rule. */
-const OWN_DND_RULE_API_LEVEL = 35;
 
 interface SoundState {
   audio: AudioState | null;
@@ -68,8 +65,7 @@ async function performWrites(
     );
   }
   const final = await readSound(runtime);
-  const canDndBeForeign =
-    runtime.device.info.apiLevel >= OWN_DND_RULE_API_LEVEL && before.isDndOn === true;
+  const canDndBeForeign = hasSeparateDndRules(runtime) && before.isDndOn === true;
   return {before, afterRinger, final, ringerError, dndError, canDndBeForeign};
 }
 
@@ -124,7 +120,12 @@ export async function writeSound(
   if (dnd !== undefined) {
     const isLinkedToSilent =
       ringMode === 'silent' && runtime.dataStore.getState().settings.ringModeBeforeSilent !== null;
-    results.push({setting: 'dnd', outcome: getDndOutcome(dnd, isLinkedToSilent, trace)});
+    // Left on, our rule would keep DND on after the foreign one ends.
+    const releaseError = values.isDndForeign ? await attemptWrite(setDnd(runtime, false)) : null;
+    const outcome = releaseError
+      ? getFailureOutcome(releaseError, true)
+      : getDndOutcome(dnd, isLinkedToSilent, trace);
+    results.push({setting: 'dnd', outcome});
   }
   return results;
 }
