@@ -8,18 +8,21 @@ export function useCenteredSelection(selectedKey: string | null) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const viewportWidth = useRef(0);
   const itemCenters = useRef(new Map<string | null, number>());
+  // A layout event can reach the handler of an earlier render.
+  const latestKey = useRef(selectedKey);
 
-  const centerSelection = useCallback(
-    (animated: boolean) => {
-      const center = itemCenters.current.get(selectedKey);
-      if (center !== undefined && viewportWidth.current > 0) {
-        const x = Math.max(0, center - viewportWidth.current / 2);
-        scrollViewRef.current?.scrollTo({x, animated});
-      }
-    },
-    [selectedKey],
-  );
-  useEffect(() => centerSelection(!isMotionReduced), [centerSelection, isMotionReduced]);
+  const centerSelection = useCallback((animated: boolean) => {
+    const center = itemCenters.current.get(latestKey.current);
+    if (center !== undefined && viewportWidth.current > 0) {
+      const x = Math.max(0, center - viewportWidth.current / 2);
+      scrollViewRef.current?.scrollTo({x, animated});
+    }
+  }, []);
+
+  useEffect(() => {
+    latestKey.current = selectedKey;
+    centerSelection(!isMotionReduced);
+  }, [selectedKey, centerSelection, isMotionReduced]);
 
   return {
     scrollViewRef,
@@ -30,7 +33,7 @@ export function useCenteredSelection(selectedKey: string | null) {
     onItemLayout(key: string, {nativeEvent: {layout}}: LayoutChangeEvent) {
       const isFirstLayout = !itemCenters.current.has(key);
       itemCenters.current.set(key, layout.x + layout.width / 2);
-      if (key === selectedKey && isFirstLayout) {
+      if (key === latestKey.current && isFirstLayout) {
         centerSelection(false);
       }
     },
