@@ -30,7 +30,9 @@ export function Panel({children, maxHeight}: PanelProps) {
       {maxHeight === undefined ? (
         content
       ) : (
-        <ScrollView overScrollMode="never">{content}</ScrollView>
+        <ScrollView overScrollMode="never" persistentScrollbar>
+          {content}
+        </ScrollView>
       )}
     </View>
   );
