@@ -10,7 +10,7 @@ import {
 } from '../support/renderPanel';
 import {runAndSettle} from '../support/startPhone';
 
-describe('levels (acceptance check 4)', () => {
+describe('levels', () => {
   test('a phone with levels has a slider that sets the level', async () => {
     const {phone} = await renderPanel({preset: 'samsung-34'});
 
@@ -57,7 +57,7 @@ describe('levels (acceptance check 4)', () => {
   });
 });
 
-test('a torch that the system turned on shows as on and turns off (scenario 1)', async () => {
+test('a torch that the system turned on shows as on and turns off', async () => {
   const {phone} = await renderPanel({setUp: ({torch}) => torch.setEnabled(true)});
   expect(getTile('Flashlight')).toHaveAccessibleName('Flashlight, On, Direct');
 
@@ -66,7 +66,7 @@ test('a torch that the system turned on shows as on and turns off (scenario 1)',
   expect(phone.torch.getState().isOn).toBe(false);
 });
 
-test('with the camera in use the tile stays off and says why (scenario 2)', async () => {
+test('with the camera in use the tile stays off and says why', async () => {
   await renderPanel({setUp: ({torch}) => torch.setCameraBusy(true)});
 
   await press(getTile('Flashlight'));

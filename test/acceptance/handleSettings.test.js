@@ -195,7 +195,7 @@ describe('the corner swipe', () => {
 describe('Hide in games', () => {
   const handle = {hiddenInPackages: [GAME]};
 
-  test('hides the handle in an added game until the user leaves it (acceptance check 10)', async () => {
+  test('hides the handle in an added game until the user leaves it', async () => {
     const {phone} = await openSettings({setUp: revokePermission('usageAccess')});
     await pressButton(/^Choose games/);
     await answerPermissionPage(phone, true);

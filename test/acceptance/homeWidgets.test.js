@@ -24,7 +24,7 @@ async function startWithDeadProcess(options) {
 
 describe('opening the panel from a dead process', () => {
   test.each([
-    ['scenario 16: the system tile', 'tapTile'],
+    ['the system tile', 'tapTile'],
     ['the Open panel widget', 'tapOpenPanelWidget'],
   ])('%s opens it although the tap precedes JavaScript', async (_name, tapName) => {
     const {phone} = await startWithDeadProcess({preset: 'samsung-34'});

@@ -21,7 +21,7 @@ function getButton(name) {
   return screen.getByRole('button', {name});
 }
 
-describe('a playing track (acceptance check 5)', () => {
+describe('a playing track', () => {
   test('shows its artwork, title and artist', async () => {
     const {phone} = await renderPlaying();
     const [{artworkUri, title, artist}] = phone.media.getSessions();

@@ -9,7 +9,7 @@ import {
 } from '../support/renderPanel';
 import {runAndSettle} from '../support/startPhone';
 
-describe('opening (acceptance check 2)', () => {
+describe('opening', () => {
   test('the panel is hidden until the handle is swiped', async () => {
     const {phone} = await renderPanel({isOpen: false});
     expect(queryPanel()).toBeNull();

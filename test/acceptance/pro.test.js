@@ -25,7 +25,7 @@ async function buyPro(phone, answer) {
   await runAndSettle(() => phone.prompts.answer('purchase', answer));
 }
 
-describe('acceptance check 12', () => {
+describe('buying and restoring', () => {
   test('buying Pro removes the ad', async () => {
     const {phone} = await openPro();
 

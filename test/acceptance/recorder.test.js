@@ -22,7 +22,7 @@ async function startCountdown(phone) {
   await giveConsent(phone);
 }
 
-test('720p with the microphone counts down, records and saves (acceptance check 11)', async () => {
+test('720p with the microphone counts down, records and saves', async () => {
   const {phone} = await renderPanel();
   await openRecorderSheet(phone);
   await press(getOption('720p'));
@@ -216,7 +216,7 @@ describe('a running recording', () => {
 });
 
 describe('endings', () => {
-  test('a restart after a recording is idle, without its notification (scenario 10)', async () => {
+  test('a restart after a recording is idle, without its notification', async () => {
     const {phone} = await renderPanel();
     await startRecording(phone);
     await stopFromNotification(phone);
@@ -229,7 +229,7 @@ describe('endings', () => {
     expect(phone.notifications.findById('recorder-service')).toBeNull();
   });
 
-  test('a recording without frames is an error and leaves no file (scenario 11)', async () => {
+  test('a recording without frames is an error and leaves no file', async () => {
     const {phone} = await renderPanel();
     phone.recorder.failNextRecording('noFrames');
     await startRecording(phone);
@@ -240,7 +240,7 @@ describe('endings', () => {
     expect(phone.recorder.getVideos()).toEqual([]);
   });
 
-  test('two recordings need two consents and give two files (scenario 12)', async () => {
+  test('two recordings need two consents and give two files', async () => {
     const {phone} = await renderPanel({preset: 'samsung-34'});
 
     await startRecording(phone);
@@ -257,7 +257,7 @@ describe('endings', () => {
     ['lowStorage', /storage is almost full/],
     ['system', /Android ended/],
     ['encoderError', /video error/],
-  ])('a stop by %s keeps the video and says why (scenario 13)', async (reason, expectedBody) => {
+  ])('a stop by %s keeps the video and says why', async (reason, expectedBody) => {
     const {phone} = await renderPanel();
     await startRecording(phone);
 

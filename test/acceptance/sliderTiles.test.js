@@ -45,7 +45,7 @@ describe('volume', () => {
     expect(phone.getCalls('audio', 'setVolume').map(call => call.args[1])).toEqual([1, 5]);
   });
 
-  test('in silent mode without DND access the ring slider reverts and explains (scenario 3)', async () => {
+  test('in silent mode without DND access the ring slider reverts and explains', async () => {
     const {phone} = await renderPanel({
       setUp({audio, permissions}) {
         audio.setRingMode('silent');
@@ -60,7 +60,7 @@ describe('volume', () => {
     expect(getTile('Ring volume')).toHaveAccessibleName('Ring volume, 0%, Needs access');
   });
 
-  test('linked streams show the same value after one write (scenario 4)', async () => {
+  test('linked streams show the same value after one write', async () => {
     const {phone} = await renderPanel({preset: 'xiaomi-30'});
 
     await dragSlider('Ring volume', 2);
@@ -91,7 +91,7 @@ describe('volume', () => {
 });
 
 describe('brightness', () => {
-  test('100% writes a maximum of 2047 and reads 100% on the next open (scenario 5)', async () => {
+  test('100% writes a maximum of 2047 and reads 100% on the next open', async () => {
     const {phone} = await renderPanel({preset: 'xiaomi-30'});
 
     await dragSlider('Brightness', 100);

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {getTile, openPanel, press, queryPanel, renderPanel} from '../support/renderPanel';
 import {runAndSettle} from '../support/startPhone';
 
-describe('Wi-Fi (acceptance check 3)', () => {
+describe('Wi-Fi', () => {
   test('on a newer system the badge reads "Opens panel"', async () => {
     await renderPanel();
 
@@ -157,7 +157,7 @@ describe('Do Not Disturb', () => {
     expect(phone.dnd.getState().isOn).toBe(true);
   });
 
-  test("another app's rule stays on, and the system page is offered (scenario 6)", async () => {
+  test("another app's rule stays on, and the system page is offered", async () => {
     const {phone} = await renderPanel({setUp: ({dnd}) => dnd.setExternalRule(true)});
 
     await press(getTile('Do Not Disturb'));

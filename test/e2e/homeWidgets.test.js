@@ -33,7 +33,7 @@ test('an Open panel widget added in Settings opens the panel', async () => {
   await waitUntilVisible(getPanel(page));
 });
 
-test('scenario 16: a tile added in Settings opens the panel after a process kill', async () => {
+test('a tile added in Settings opens the panel after a process kill', async () => {
   const page = await addFromSettings(/^Add to Quick Settings/, 'Add tile');
   await page.evaluate(() => window.sidelight.phone.killProcess());
   await openShade(page);
