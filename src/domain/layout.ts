@@ -19,7 +19,7 @@ export const GRIDS: readonly Grid[] = [
 export const TILE_SIZES = ['1x1', '2x1', '2x2'] as const;
 export type TileSize = (typeof TILE_SIZES)[number];
 
-export const TilePlacementSchema = v.pipe(
+const TilePlacementSchema = v.pipe(
   v.object({
     id: IdSchema,
     kind: v.picklist(TILE_KINDS),

@@ -3,7 +3,7 @@
 
 export const MINUTE_MS = 60_000;
 
-export const WEEKDAY_NAMES = [
+const WEEKDAY_NAMES = [
   'Monday',
   'Tuesday',
   'Wednesday',

@@ -23,7 +23,7 @@ export const PROFILE_ICONS = [
   'zap',
 ] as const;
 
-export const SWITCH_CHOICES = ['on', 'off', 'leave'] as const;
+const SWITCH_CHOICES = ['on', 'off', 'leave'] as const;
 export type SwitchChoice = (typeof SWITCH_CHOICES)[number];
 
 export const ProfileSchema = v.object({

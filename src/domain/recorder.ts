@@ -4,7 +4,6 @@ export const RECORDER_AUDIO_OPTIONS = ['none', 'mic', 'device', 'both'] as const
 export type RecorderAudio = (typeof RECORDER_AUDIO_OPTIONS)[number];
 
 export const RECORDER_RESOLUTIONS = ['480p', '720p', '1080p'] as const;
-export type RecorderResolution = (typeof RECORDER_RESOLUTIONS)[number];
 
 export const COUNTDOWN_OPTIONS_SEC = [0, 3, 5, 10] as const;
 

@@ -4,13 +4,13 @@ import {RING_MODES} from './sound';
 import {DEFAULT_THEME_ID} from './theme';
 import {SHORTCUT_KEYS} from './tileKeys';
 
-export const PANEL_POSITIONS = ['top', 'center', 'bottom'] as const;
+const PANEL_POSITIONS = ['top', 'center', 'bottom'] as const;
 export type PanelPosition = (typeof PANEL_POSITIONS)[number];
 
-export const OPEN_ANIMATIONS = ['slide', 'fade', 'zoom', 'bounce'] as const;
+const OPEN_ANIMATIONS = ['slide', 'fade', 'zoom', 'bounce'] as const;
 export type OpenAnimation = (typeof OPEN_ANIMATIONS)[number];
 
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
 export const DEFAULT_LAYOUT_ID = 'main';

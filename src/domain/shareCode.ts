@@ -5,7 +5,7 @@ import {findShareCodePayloads} from './themes/findShareCodePayloads';
 import {SharedThemeSchema, type SharedTheme} from './themes/sharedTheme';
 
 const SHARE_CODE_PREFIX = 'CC1.';
-export const MAX_SHARE_CODE_LENGTH = 2_000;
+const MAX_SHARE_CODE_LENGTH = 2_000;
 const MAX_PAYLOAD_LENGTH = MAX_SHARE_CODE_LENGTH - SHARE_CODE_PREFIX.length;
 
 /** Leaves room for a message around a code, and for the characters that a chat app inserts. */

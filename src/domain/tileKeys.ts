@@ -1,11 +1,4 @@
-export const RADIO_KEYS = [
-  'wifi',
-  'mobile_data',
-  'bluetooth',
-  'nfc',
-  'location',
-  'hotspot',
-] as const;
+const RADIO_KEYS = ['wifi', 'mobile_data', 'bluetooth', 'nfc', 'location', 'hotspot'] as const;
 export type RadioKey = (typeof RADIO_KEYS)[number];
 
 export const TOGGLE_KEYS = [...RADIO_KEYS, 'ring_mode', 'dnd', 'rotation', 'flashlight'] as const;
@@ -27,7 +20,7 @@ export type SystemActionKey = (typeof SYSTEM_ACTION_KEYS)[number];
 export const SHORTCUT_KEYS = ['camera', 'calculator', 'alarm', 'timer', 'notes'] as const;
 export type ShortcutKey = (typeof SHORTCUT_KEYS)[number];
 
-export const WIDGET_KEYS = ['clock', 'calendar', 'battery'] as const;
+const WIDGET_KEYS = ['clock', 'calendar', 'battery'] as const;
 export type WidgetKey = (typeof WIDGET_KEYS)[number];
 
 export const TILE_KEYS = [

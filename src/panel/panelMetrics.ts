@@ -1,7 +1,7 @@
 import type {Grid, TilePlacement} from '../domain/layout';
 import {getPageIndex} from '../domain/packTiles';
 
-export const MAX_PANEL_WIDTH = 440;
+const MAX_PANEL_WIDTH = 440;
 
 /** The window's `justifyContent` for each panel position. */
 export const JUSTIFICATIONS = {top: 'flex-start', center: 'center', bottom: 'flex-end'} as const;

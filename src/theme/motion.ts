@@ -4,8 +4,6 @@ export const SPRINGS = {
   large: {mass: 1, stiffness: 300, damping: 31},
 } as const;
 
-export type Spring = (typeof SPRINGS)[keyof typeof SPRINGS];
-
 export const PRESSED_SCALE = 0.97;
 export const PRESSED_OPACITY = 0.7;
 export const EXIT_DURATION_MS = 180;

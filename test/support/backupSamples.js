@@ -9,7 +9,7 @@ const createdAt = '2026-12-01T10:00:00.000Z';
 const grid = {gridCols: 3, gridRows: 4};
 const ownTheme = {...DEFAULT_THEME, builtIn: false, createdAt};
 
-export const SAMPLE_IMAGE_URI = 'file:///old-phone/theme-images/1.img';
+const SAMPLE_IMAGE_URI = 'file:///old-phone/theme-images/1.img';
 export const SAMPLE_IMAGE_BASE64 = 'c3Vuc2V0';
 
 /** A `BackupData` in which every record differs from a fresh install's. */

@@ -44,5 +44,3 @@ export function createTimeline(context: PhoneContext) {
     },
   };
 }
-
-export type Timeline = ReturnType<typeof createTimeline>;
