@@ -40,18 +40,28 @@ export function PressTarget({
   const performHaptic = useHaptics();
   const isMotionReduced = useReducedMotion();
   const [pressProgress] = useState(() => new Animated.Value(0));
+  const [wasPressed, setWasPressed] = useState(false);
   const shouldScale = rippleColor === undefined && !isMotionReduced;
 
   const feedbackStyle = useMemo(() => {
+    // Animated nodes are a large part of a screen's first render, and few targets are ever pressed.
+    if (!wasPressed) {
+      return null;
+    }
     const interpolateTo = (pressedValue: number) =>
       pressProgress.interpolate({inputRange: [0, 1], outputRange: [1, pressedValue]});
     return shouldScale
       ? {transform: [{scale: interpolateTo(pressedScale)}]}
       : {opacity: interpolateTo(PRESSED_OPACITY)};
-  }, [pressProgress, pressedScale, shouldScale]);
+  }, [pressProgress, pressedScale, shouldScale, wasPressed]);
 
   function animatePress(toValue: number) {
     Animated.spring(pressProgress, {...SPRINGS.press, toValue, useNativeDriver: true}).start();
+  }
+
+  function handlePressIn() {
+    setWasPressed(true);
+    animatePress(1);
   }
 
   function handleLongPress() {
@@ -65,7 +75,7 @@ export function PressTarget({
       role={role}
       aria-label={label}
       android_ripple={rippleColor ? {color: rippleColor, foreground: true} : undefined}
-      onPressIn={() => animatePress(1)}
+      onPressIn={handlePressIn}
       onPressOut={() => animatePress(0)}
       onLongPress={onLongPress && handleLongPress}
       style={[style, feedbackStyle]}

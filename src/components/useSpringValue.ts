@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {Animated} from 'react-native';
 import {SPRINGS} from '../theme/motion';
 import {useReducedMotion} from './useReducedMotion';
@@ -7,8 +7,15 @@ import {useReducedMotion} from './useReducedMotion';
 export function useSpringValue(targetValue: number, initialValue = targetValue): Animated.Value {
   const isMotionReduced = useReducedMotion();
   const [value] = useState(() => new Animated.Value(initialValue));
+  const hasMovedRef = useRef(false);
+  const [startValue] = useState(initialValue);
 
   useEffect(() => {
+    // A spring that goes nowhere would still create its native nodes.
+    if (!hasMovedRef.current && targetValue === startValue) {
+      return;
+    }
+    hasMovedRef.current = true;
     if (isMotionReduced) {
       value.setValue(targetValue);
       return;
@@ -20,7 +27,7 @@ export function useSpringValue(targetValue: number, initialValue = targetValue):
     });
     animation.start();
     return () => animation.stop();
-  }, [isMotionReduced, targetValue, value]);
+  }, [isMotionReduced, startValue, targetValue, value]);
 
   return value;
 }
