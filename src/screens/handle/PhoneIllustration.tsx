@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
+import {Deferred} from '../../components/Deferred';
 import {useDevice} from '../../device/DeviceContext';
 import type {HandleConfig} from '../../domain/handle';
 import {getPreviewBackdrop} from '../../domain/themes/getPreviewBackdrop';
@@ -32,7 +33,9 @@ export function PhoneIllustration({config, scale}: {config: HandleConfig; scale:
           style={StyleSheet.absoluteFill}
         >
           <Rect width={PHONE.width} height={PHONE.height} fill="#000000" opacity={0.2} />
-          <LauncherArt />
+          <Deferred>
+            <LauncherArt />
+          </Deferred>
           {config.cornerSwipe && (
             <>
               <Path d={CORNER_ZONE_PATH} fill="#FFFFFF" />

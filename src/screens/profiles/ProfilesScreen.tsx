@@ -1,4 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import {useDeferredValue} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Deferred} from '../../components/Deferred';
 import {IconButton} from '../../components/IconButton';
 import {RowGroup} from '../../components/RowGroup';
@@ -10,10 +12,15 @@ import {TimedApplyRow} from './TimedApplyRow';
 import {useProfileActions} from './useProfileActions';
 import {useProfiles} from './useProfiles';
 
+const MIN_ROW_HEIGHT = 62;
+
 export function ProfilesScreen() {
   const navigation = useNavigation();
   const profiles = useProfiles();
   const actions = useProfileActions();
+  const {height} = useWindowDimensions();
+  // The rows below the window mount in a background render.
+  const rowCount = useDeferredValue(Infinity, Math.ceil(height / MIN_ROW_HEIGHT));
   const openEditor = (profileId?: string) => navigation.navigate('ProfileEditor', {profileId});
 
   return (
@@ -23,7 +30,7 @@ export function ProfilesScreen() {
     >
       <LastFailureNotice actions={actions} />
       <RowGroup>
-        {profiles.map(profile => (
+        {profiles.slice(0, rowCount).map(profile => (
           <ProfileRow
             key={profile.id}
             profile={profile}

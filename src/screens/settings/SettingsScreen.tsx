@@ -1,3 +1,4 @@
+import {Deferred} from '../../components/Deferred';
 import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {useDevice} from '../../device/DeviceContext';
@@ -24,26 +25,28 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
       <RowGroup>
         <QuickSettingsRow />
       </RowGroup>
-      <BackupGroup />
-      <RowGroup title="Help">
-        <SetupCheckRow />
-        <GuideRow />
-      </RowGroup>
-      <RowGroup title="About">
-        <Row
-          icon="lock"
-          title="Privacy"
-          hasChevron
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <Row
-          icon="file-text"
-          title="Open-source licenses"
-          hasChevron
-          onPress={() => navigation.navigate('Licenses')}
-        />
-        <Row icon="info" title="Version" value={appVersion} />
-      </RowGroup>
+      <Deferred>
+        <BackupGroup />
+        <RowGroup title="Help">
+          <SetupCheckRow />
+          <GuideRow />
+        </RowGroup>
+        <RowGroup title="About">
+          <Row
+            icon="lock"
+            title="Privacy"
+            hasChevron
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <Row
+            icon="file-text"
+            title="Open-source licenses"
+            hasChevron
+            onPress={() => navigation.navigate('Licenses')}
+          />
+          <Row icon="info" title="Version" value={appVersion} />
+        </RowGroup>
+      </Deferred>
     </StackScreen>
   );
 }

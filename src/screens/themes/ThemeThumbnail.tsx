@@ -40,14 +40,19 @@ export const ThemeThumbnail = memo(function Thumbnail({theme, size}: ThemeThumbn
       style={[styles.frame, {width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO}]}
     >
       <Gradient colors={getPreviewBackdrop(theme)} style={StyleSheet.absoluteFill} />
-      <PanelStyleProvider theme={scaledTheme} grid={THUMBNAIL_GRID} width={panelSize} hasWindowBlur>
-        <View style={{width: panelSize, height: panelSize}}>
-          <PanelBackground />
-          <Deferred>
+      <Deferred>
+        <PanelStyleProvider
+          theme={scaledTheme}
+          grid={THUMBNAIL_GRID}
+          width={panelSize}
+          hasWindowBlur
+        >
+          <View style={{width: panelSize, height: panelSize}}>
+            <PanelBackground />
             <ThumbnailTiles panelSize={panelSize} />
-          </Deferred>
-        </View>
-      </PanelStyleProvider>
+          </View>
+        </PanelStyleProvider>
+      </Deferred>
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import type {TilePlacement} from '../../../domain/layout';
@@ -17,7 +17,8 @@ import {PAGE_TAB_WIDTH, PageTab} from './PageTab';
 import {TilesOnlyPanel} from './TilesOnlyPanel';
 import {useTileDrag} from './useTileDrag';
 
-export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
+/** Memoized, so that opening a sheet over the canvas does not render its tiles. */
+export const LayoutCanvas = memo(function Canvas({editor}: {editor: LayoutEditor}) {
   const isCompact = useIsCompactEditor();
   const Surface = isCompact ? TilesOnlyPanel : Panel;
   const [fit, setFit] = useState<Fit>({scale: 1, left: 0, top: 0});
@@ -110,7 +111,7 @@ export function LayoutCanvas({editor}: {editor: LayoutEditor}) {
       </GestureDetector>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   canvas: {flex: 1, borderRadius: RADIUS.card, overflow: 'hidden'},
