@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
+import {Deferred} from '../../../components/Deferred';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
 import {useIsShortWindow} from '../../../components/useIsShortWindow';
@@ -98,25 +99,27 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
       />
       <SettingFields profile={profile} onChange={changeProfile} />
       {savedProfile && (
-        <RowGroup>
-          {defaults ? (
-            <Row
-              icon="refresh-ccw"
-              title="Reset to default"
-              subtitle="Keeps the schedules"
-              isDisabled={isEqual(profile, defaults)}
-              onPress={() => changeProfile(defaults)}
-            />
-          ) : (
-            <Row
-              icon="trash-2"
-              title="Delete profile"
-              subtitle="Deletes its schedules too"
-              isDestructive
-              onPress={() => deleteSavedProfile(savedProfile)}
-            />
-          )}
-        </RowGroup>
+        <Deferred>
+          <RowGroup>
+            {defaults ? (
+              <Row
+                icon="refresh-ccw"
+                title="Reset to default"
+                subtitle="Keeps the schedules"
+                isDisabled={isEqual(profile, defaults)}
+                onPress={() => changeProfile(defaults)}
+              />
+            ) : (
+              <Row
+                icon="trash-2"
+                title="Delete profile"
+                subtitle="Deletes its schedules too"
+                isDestructive
+                onPress={() => deleteSavedProfile(savedProfile)}
+              />
+            )}
+          </RowGroup>
+        </Deferred>
       )}
       {discardDialog}
     </StackScreen>

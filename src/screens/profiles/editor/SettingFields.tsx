@@ -1,3 +1,4 @@
+import {Deferred} from '../../../components/Deferred';
 import {RowGroup} from '../../../components/RowGroup';
 import type {ProfileSettings} from '../../../domain/profile';
 import {RING_MODE_NAMES} from '../../../domain/profiles/describeProfile';
@@ -43,14 +44,18 @@ export function SettingFields({profile, onChange}: SettingFieldsProps) {
         brightness={profile.brightness}
         onChange={brightness => onChange({brightness})}
       />
-      <SettingChoice
-        icon="rotate-cw"
-        title={SETTING_NAMES.rotation}
-        options={SWITCH_OPTIONS}
-        value={profile.rotation}
-        onChange={rotation => onChange({rotation})}
-      />
-      <ThemeField themeId={profile.themeId} onChange={themeId => onChange({themeId})} />
+      <Deferred>
+        <SettingChoice
+          icon="rotate-cw"
+          title={SETTING_NAMES.rotation}
+          options={SWITCH_OPTIONS}
+          value={profile.rotation}
+          onChange={rotation => onChange({rotation})}
+        />
+      </Deferred>
+      <Deferred>
+        <ThemeField themeId={profile.themeId} onChange={themeId => onChange({themeId})} />
+      </Deferred>
     </RowGroup>
   );
 }
