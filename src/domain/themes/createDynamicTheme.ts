@@ -1,4 +1,4 @@
-import {argbFromHex, hexFromArgb, Hct, TonalPalette} from '@material/material-color-utilities';
+import {argbFromHex, hexFromArgb, Hct} from '@material/material-color-utilities';
 import {DYNAMIC_THEME_ID, type Theme} from '../theme';
 import {defineTheme} from './defineTheme';
 
@@ -16,7 +16,7 @@ function createRoleColor(sourceColor: string, role: typeof BACKGROUND): string {
   const {hue, chroma} = Hct.fromInt(argbFromHex(sourceColor));
   const roleChroma =
     chroma < MIN_CHROMA ? 0 : Math.min(role.maxChroma, Math.max(role.minChroma, chroma));
-  return hexFromArgb(TonalPalette.fromHueAndChroma(hue, roleChroma).tone(role.tone)).toUpperCase();
+  return hexFromArgb(Hct.from(hue, roleChroma, role.tone).toInt()).toUpperCase();
 }
 
 /** `wallpaperColors` lists the primary color first. Without any, the theme is neutral gray. */
