@@ -1,13 +1,11 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Car from 'lucide-react-native/icons/car';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import Gamepad from 'lucide-react-native/icons/gamepad-2';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Nfc from 'lucide-react-native/icons/nfc';
@@ -20,7 +18,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signal from 'lucide-react-native/icons/signal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import SunDim from 'lucide-react-native/icons/sun-dim';
 import Timer from 'lucide-react-native/icons/timer';
 import Undo from 'lucide-react-native/icons/undo-2';
 import Vibrate from 'lucide-react-native/icons/vibrate';
@@ -30,13 +27,11 @@ import type {IconName, LucideIconName} from '../domain/icon';
 export const LUCIDE_ICONS: Record<LucideIconName, LucideIcon> = {
   accessibility: Accessibility,
   'alarm-clock': AlarmClock,
-  'battery-warning': BatteryWarning,
   calculator: Calculator,
   car: Car,
   'circle-dot': CircleDot,
   dumbbell: Dumbbell,
   flashlight: Flashlight,
-  'flashlight-off': FlashlightOff,
   gamepad: Gamepad,
   'grip-vertical': GripVertical,
   nfc: Nfc,
@@ -49,7 +44,6 @@ export const LUCIDE_ICONS: Record<LucideIconName, LucideIcon> = {
   signal: Signal,
   sparkles: Sparkles,
   'sticky-note': StickyNote,
-  'sun-dim': SunDim,
   timer: Timer,
   undo: Undo,
   vibrate: Vibrate,

@@ -4,13 +4,11 @@ import type {FeatherIconName} from '@react-native-vector-icons/feather/static';
 export type LucideIconName =
   | 'accessibility'
   | 'alarm-clock'
-  | 'battery-warning'
   | 'calculator'
   | 'car'
   | 'circle-dot'
   | 'dumbbell'
   | 'flashlight'
-  | 'flashlight-off'
   | 'gamepad'
   | 'grip-vertical'
   | 'nfc'
@@ -23,7 +21,6 @@ export type LucideIconName =
   | 'signal'
   | 'sparkles'
   | 'sticky-note'
-  | 'sun-dim'
   | 'timer'
   | 'undo'
   | 'vibrate';
