@@ -1,3 +1,4 @@
+import {listWeekdays} from '../calendar';
 import {
   addMinutes,
   formatTime,
@@ -51,11 +52,6 @@ export function describeValue(setting: SettingKey, values: SettingValues): strin
     case 'theme':
       return undefined;
   }
-}
-
-/** The seven ISO weekdays in the order of a week that starts on `firstWeekday`. */
-export function listWeekdays(firstWeekday: number): number[] {
-  return Array.from({length: 7}, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
 }
 
 export function getShortWeekdayName(isoWeekday: number): string {

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {getIsoWeekday, getTimeOfDay} from '../../domain/localTime';
-import {listWeekdays} from '../../domain/profiles/describeProfile';
+import {listWeekdays} from '../../domain/calendar';
 import type {TimelineSegment} from '../../domain/profiles/weekTimeline';
 import {getMinuteOfDay} from '../../domain/schedule';
 import {useDeviceState} from '../../services/hooks';
