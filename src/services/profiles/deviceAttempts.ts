@@ -1,15 +1,8 @@
 import {type DeviceErrorCode, getErrorCode} from '../../device/DeviceError';
 import type {Outcome} from '../../domain/profiles/applyReport';
-import type {Mirror} from '../../store/mirror';
 
 /** `forced` also writes a value that the phone already shows. */
 export type WriteMode = 'forced' | 'ifDifferent';
-
-/** Asks the device again, since a background process can miss events. Null when the read fails. */
-export async function readState<State>(mirror: Mirror<State>): Promise<State | null> {
-  mirror.refresh();
-  return mirror.readFresh().catch(() => null);
-}
 
 /** Resolves with the code that `write` failed with, or with null. */
 export function attemptWrite(write: Promise<unknown>): Promise<DeviceErrorCode | null> {

@@ -3,10 +3,10 @@ import {type ApplyReport, hasOnlyFailures, listFailures} from '../../domain/prof
 import {describeFailures, getReportTitle} from '../../domain/profiles/describeReport';
 import {getThemeOutcome} from '../../domain/profiles/getThemeOutcome';
 import type {SettingValues} from '../../domain/profiles/settingValues';
+import {readState} from '../../store/readState';
 import {ignoreFailure} from '../ignoreFailure';
 import {isDndForeign} from '../ringerAndDnd';
 import type {Runtime} from '../runtime';
-import {readState} from './deviceAttempts';
 import {writeDisplay} from './writeDisplay';
 import {writeSound} from './writeSound';
 

@@ -2,9 +2,10 @@ import type {DisplayState} from '../../device/Display';
 import {convertPercentToBrightness} from '../../domain/brightness';
 import type {SettingResult} from '../../domain/profiles/applyReport';
 import type {BrightnessValue, SettingKey, SettingValues} from '../../domain/profiles/settingValues';
+import {readState} from '../../store/readState';
 import {writeAdaptiveBrightness, writeAutoRotate, writeBrightness} from '../deviceWrites';
 import type {Runtime} from '../runtime';
-import {attemptWrite, getFailureOutcome, readState} from './deviceAttempts';
+import {attemptWrite, getFailureOutcome} from './deviceAttempts';
 
 interface DisplayWrite {
   setting: SettingKey;

@@ -3,9 +3,10 @@ import type {DeviceErrorCode} from '../../device/DeviceError';
 import type {Outcome, SettingResult} from '../../domain/profiles/applyReport';
 import type {SettingValues} from '../../domain/profiles/settingValues';
 import type {RingMode} from '../../domain/sound';
+import {readState} from '../../store/readState';
 import {hasSeparateDndRules, setDnd, setRingMode, turnDndOffKeepingSilent} from '../ringerAndDnd';
 import type {Runtime} from '../runtime';
-import {attemptWrite, getFailureOutcome, readState, type WriteMode} from './deviceAttempts';
+import {attemptWrite, getFailureOutcome, type WriteMode} from './deviceAttempts';
 
 // Some phones couple the two settings: silent mode turns DND on, another ring mode turns it off,
 // and DND makes the ring mode read as silent. So the ringer is written first and DND second.
