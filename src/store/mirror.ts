@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import {DeviceError, type DeviceErrorCode, getErrorCode} from '../device/DeviceError';
 import type {Observable, Unsubscribe} from '../device/Observable';
+import {createTaskQueue} from './createTaskQueue';
 
 export interface MirrorWrite<State> {
   /** A queued write is dropped when a later one has the same channel. */
@@ -30,6 +31,7 @@ export function createMirror<State>(
   publish: (state: State | undefined, errorCode: DeviceErrorCode | undefined) => void,
   {keepsStateOnFailure = false} = {},
 ): Mirror<State> {
+  const enqueueWrite = createTaskQueue();
   const pendingWrites = new Map<string, MirrorWrite<State>>();
   let confirmedState: State | undefined;
   let publishedState: State | undefined;
@@ -37,7 +39,6 @@ export function createMirror<State>(
   let latestSequence = 0;
   let confirmedSequence = 0;
   let latestRefresh = Promise.resolve();
-  let writeQueue: Promise<unknown> = Promise.resolve();
 
   function publishState() {
     const state =
@@ -108,9 +109,7 @@ export function createMirror<State>(
   function write(pendingWrite: MirrorWrite<State>) {
     pendingWrites.set(pendingWrite.channel, pendingWrite);
     publishState();
-    const result = writeQueue.then(() => performIfLatest(pendingWrite));
-    writeQueue = result.catch(() => {});
-    return result;
+    return enqueueWrite(() => performIfLatest(pendingWrite));
   }
 
   return {connect: () => source.subscribe(confirmNewState), refresh, readFresh, write};

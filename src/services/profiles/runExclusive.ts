@@ -1,6 +1,7 @@
+import {createTaskQueue, type TaskQueue} from '../../store/createTaskQueue';
 import type {Runtime} from '../runtime';
 
-const queues = new WeakMap<Runtime, Promise<unknown>>();
+const queues = new WeakMap<Runtime, TaskQueue>();
 
 /**
  * Starts `task` once the runtime's earlier profile tasks have ended, so that two applies never
@@ -10,10 +11,7 @@ export function runExclusive<Result>(
   runtime: Runtime,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const result = (queues.get(runtime) ?? Promise.resolve()).then(task);
-  queues.set(
-    runtime,
-    result.catch(() => {}),
-  );
-  return result;
+  const enqueue = queues.get(runtime) ?? createTaskQueue();
+  queues.set(runtime, enqueue);
+  return enqueue(task);
 }

@@ -1,5 +1,6 @@
 import type {AppNotification} from '../../device/Notifications';
 import type {Unsubscribe} from '../../device/Observable';
+import {createTaskQueue} from '../../store/createTaskQueue';
 import {subscribeToSelection} from '../../store/subscribeToSelection';
 import {combineUnsubscribes} from '../combineUnsubscribes';
 import {ignoreFailure} from '../ignoreFailure';
@@ -16,10 +17,8 @@ const ONGOING_NOTIFICATION: AppNotification = {
 
 function syncOngoingNotification({device: {notifications}, deviceStore}: Runtime): Unsubscribe {
   // `show` takes longer than `cancel`. If it finished last, the notification could not be dismissed.
-  let latestCall: Promise<unknown> = Promise.resolve();
-  function enqueueCall(call: () => Promise<void>) {
-    latestCall = latestCall.then(call).catch(() => {});
-  }
+  const enqueue = createTaskQueue();
+  const enqueueCall = (call: () => Promise<void>) => ignoreFailure(enqueue(call));
 
   return subscribeToSelection(
     deviceStore,
