@@ -1,17 +1,15 @@
-import {useMemo, useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {
-  Animated,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type Role,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {PRESSED_OPACITY, PRESSED_SCALE, SPRINGS} from '../theme/motion';
+import {PRESSED_OPACITY, PRESSED_SCALE} from '../theme/motion';
+import {SpringPressable} from './SpringPressable';
 import {useHaptics} from './useHaptics';
-import {useReducedMotion} from './useReducedMotion';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 type OwnedProps = 'style' | 'children' | 'onPressIn' | 'onPressOut' | 'onLongPress' | 'aria-label';
 
@@ -35,50 +33,32 @@ export function PressTarget({
   pressedScale = PRESSED_SCALE,
   onLongPress,
   style,
-  ...pressableProps
+  ...otherProps
 }: PressTargetProps) {
   const performHaptic = useHaptics();
-  const isMotionReduced = useReducedMotion();
-  const [pressProgress] = useState(() => new Animated.Value(0));
-  const [wasPressed, setWasPressed] = useState(false);
-  const shouldScale = rippleColor === undefined && !isMotionReduced;
-
-  const feedbackStyle = useMemo(() => {
-    // Animated nodes are a large part of a screen's first render, and few targets are ever pressed.
-    if (!wasPressed) {
-      return null;
-    }
-    const interpolateTo = (pressedValue: number) =>
-      pressProgress.interpolate({inputRange: [0, 1], outputRange: [1, pressedValue]});
-    return shouldScale
-      ? {transform: [{scale: interpolateTo(pressedScale)}]}
-      : {opacity: interpolateTo(PRESSED_OPACITY)};
-  }, [pressProgress, pressedScale, shouldScale, wasPressed]);
-
-  function animatePress(toValue: number) {
-    Animated.spring(pressProgress, {...SPRINGS.press, toValue, useNativeDriver: true}).start();
-  }
-
-  function handlePressIn() {
-    setWasPressed(true);
-    animatePress(1);
-  }
 
   function handleLongPress() {
     performHaptic('longPress');
     onLongPress?.();
   }
 
+  const pressableProps = {
+    ...otherProps,
+    role,
+    'aria-label': label,
+    onLongPress: onLongPress && handleLongPress,
+  };
+
+  if (rippleColor === undefined) {
+    return <SpringPressable {...pressableProps} pressedScale={pressedScale} style={style} />;
+  }
   return (
-    <AnimatedPressable
+    <Pressable
       {...pressableProps}
-      role={role}
-      aria-label={label}
-      android_ripple={rippleColor ? {color: rippleColor, foreground: true} : undefined}
-      onPressIn={handlePressIn}
-      onPressOut={() => animatePress(0)}
-      onLongPress={onLongPress && handleLongPress}
-      style={[style, feedbackStyle]}
+      android_ripple={{color: rippleColor, foreground: true}}
+      style={({pressed}) => [style, pressed && styles.pressed]}
     />
   );
 }
+
+const styles = StyleSheet.create({pressed: {opacity: PRESSED_OPACITY}});
