@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {ChoiceRow} from '../../components/ChoiceRow';
+import {RecyclingList} from '../../components/RecyclingList';
 import type {InstalledApp} from '../../device/Apps';
 import {filterBySearch} from '../../domain/search';
 import {SPACING} from '../../theme/dimensions';
@@ -48,7 +48,7 @@ export function AppList({
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={matchingApps}
       keyExtractor={app => app.packageName}
       renderItem={({item: app}) => (
@@ -61,8 +61,6 @@ export function AppList({
           onPress={() => onPressApp(app)}
         />
       )}
-      // By default the list keeps its first visible row in view, which hides new search results.
-      maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -1,6 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {RecyclingList} from '../../components/RecyclingList';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {useColors} from '../../theme/ColorsContext';
@@ -20,7 +20,7 @@ export function LicensesScreen() {
   return (
     <StackScreen title="Open-source licenses" isScrollable={false}>
       <View style={styles.column}>
-        <FlashList
+        <RecyclingList
           data={libraries}
           keyExtractor={library => library.name}
           ListHeaderComponent={

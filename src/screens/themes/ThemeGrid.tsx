@@ -1,6 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import {RecyclingList} from '../../components/RecyclingList';
 import type {Theme} from '../../domain/theme';
 import {useActiveTheme} from '../../services/activeTheme';
 import {useData} from '../../services/hooks';
@@ -14,9 +14,6 @@ const COLUMN_GAP = SPACING.md;
 
 /** Each column includes half a gap on both sides. */
 const SIDE_PADDING = GUTTER - COLUMN_GAP / 2;
-
-/** A new theme is inserted at the top, where it must come into view. */
-const SCROLL_ANCHORING = {disabled: true};
 
 const getThemeId = (theme: Theme) => theme.id;
 
@@ -52,12 +49,11 @@ export function ThemeGrid({themes, onOpenTheme}: ThemeGridProps) {
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={themes}
       numColumns={columnCount}
       keyExtractor={getThemeId}
       renderItem={renderCard}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
     />
   );
