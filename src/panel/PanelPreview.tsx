@@ -27,6 +27,33 @@ interface PanelPreviewProps {
   wrapPanel?(panel: ReactNode): ReactNode;
 }
 
+function FirstPage({theme}: {theme: Theme}) {
+  const layout = useData(data => data.layout);
+  const tiles = useMemo(() => packTiles(layout.tiles, layout), [layout]);
+  const hasWindowBlur = useHasWindowBlur(theme);
+
+  function renderFirstPageTile(tile: TilePlacement) {
+    return tile.row < layout.gridRows && <PlacedTile key={tile.id} tile={tile} />;
+  }
+
+  return (
+    <PanelStyleProvider
+      theme={theme}
+      grid={layout}
+      width={PREVIEW_PANEL_WIDTH}
+      hasWindowBlur={hasWindowBlur}
+    >
+      <Panel>
+        {tiles.length === 0 ? (
+          <EmptyPanel />
+        ) : (
+          <PanelGrid tiles={tiles} pageIndex={0} renderTile={renderFirstPageTile} />
+        )}
+      </Panel>
+    </PanelStyleProvider>
+  );
+}
+
 /** The first page of the user's real panel in `theme`. It takes no input. */
 export function PanelPreview({
   theme,
@@ -35,13 +62,6 @@ export function PanelPreview({
   wrapPanel = panel => panel,
 }: PanelPreviewProps) {
   const {Gradient} = useDevice().views;
-  const layout = useData(data => data.layout);
-  const tiles = useMemo(() => packTiles(layout.tiles, layout), [layout]);
-  const hasWindowBlur = useHasWindowBlur(theme);
-
-  function renderFirstPageTile(tile: TilePlacement) {
-    return tile.row < layout.gridRows && <PlacedTile key={tile.id} tile={tile} />;
-  }
 
   return (
     <View
@@ -55,20 +75,7 @@ export function PanelPreview({
       {wrapPanel(
         <View aria-hidden style={styles.content}>
           <ScaleToFit style={styles.content}>
-            <PanelStyleProvider
-              theme={theme}
-              grid={layout}
-              width={PREVIEW_PANEL_WIDTH}
-              hasWindowBlur={hasWindowBlur}
-            >
-              <Panel>
-                {tiles.length === 0 ? (
-                  <EmptyPanel />
-                ) : (
-                  <PanelGrid tiles={tiles} pageIndex={0} renderTile={renderFirstPageTile} />
-                )}
-              </Panel>
-            </PanelStyleProvider>
+            <FirstPage theme={theme} />
           </ScaleToFit>
         </View>,
       )}
