@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {ChoiceRow} from '../../components/ChoiceRow';
-import {RecyclingList} from '../../components/RecyclingList';
 import type {InstalledApp} from '../../device/Apps';
 import {filterBySearch} from '../../domain/search';
 import {SPACING} from '../../theme/dimensions';
+import {RecyclingList} from '../shared/RecyclingList';
 import {AppIcon} from './AppIcon';
 import {ListMessage} from './ListMessage';
 import type {ListedApp} from './useInstalledApps';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {RecyclingList} from '../../components/RecyclingList';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {useColors} from '../../theme/ColorsContext';
 import {CONTENT_COLUMN, GUTTER, RADIUS, SPACING} from '../../theme/dimensions';
+import {RecyclingList} from '../shared/RecyclingList';
 import {StackScreen} from '../shared/StackScreen';
 import licenseData from './licenseData.json';
 import {type Library, LicenseSheet} from './LicenseSheet';

@@ -1,10 +1,10 @@
 import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {RecyclingList} from '../../components/RecyclingList';
 import type {Theme} from '../../domain/theme';
 import {useActiveTheme} from '../../services/activeTheme';
 import {useData} from '../../services/hooks';
 import {GUTTER, SPACING} from '../../theme/dimensions';
+import {RecyclingList} from '../shared/RecyclingList';
 import {useTabScreenWidth} from '../shared/useTabScreenWidth';
 import {ThemeCard} from './ThemeCard';
 
