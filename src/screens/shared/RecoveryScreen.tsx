@@ -10,7 +10,7 @@ export function RecoveryScreen({onRestart}: {onRestart(): void}) {
         <EmptyState
           icon="alert-triangle"
           title="Something went wrong"
-          message="Sidelight couldn't show this screen. Your saved themes, layout and profiles are safe."
+          message="Sidelight couldn't show this screen. Everything you saved is safe."
           action={{title: 'Back to Home', variant: 'filled', onPress: onRestart}}
         />
       </ScreenBody>
