@@ -5,12 +5,18 @@ export interface SnackbarMessage {
   action?: {title: string; onPress(): void};
 }
 
+/** Distances in dp from the window's edges. */
+export interface Clearance {
+  bottom: number;
+  left: number;
+}
+
 export interface SnackbarController {
   show(message: SnackbarMessage): void;
   /** Does nothing once another message has replaced `message`. */
   hide(message: SnackbarMessage): void;
-  /** Lifts the snackbar `height` dp off the bottom until the returned function is called. */
-  addClearance(height: number): () => void;
+  /** Keeps the snackbar off the window's edges until the returned function is called. */
+  addClearance(clearance: Clearance): () => void;
 }
 
 export const SnackbarContext = createContext<SnackbarController | null>(null);

@@ -3,19 +3,23 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, SPACING} from '../../theme/dimensions';
 import {Snackbar} from './Snackbar';
-import {SnackbarContext, type SnackbarController, type SnackbarMessage} from './SnackbarContext';
+import {
+  SnackbarContext,
+  type Clearance,
+  type SnackbarController,
+  type SnackbarMessage,
+} from './SnackbarContext';
 
 export function SnackbarHost({children}: {children: ReactNode}) {
   const insets = useSafeAreaInsets();
   const [current, setCurrent] = useState<{key: number; message: SnackbarMessage} | null>(null);
-  const [clearances, setClearances] = useState<{height: number}[]>([]);
+  const [clearances, setClearances] = useState<Clearance[]>([]);
 
   const controller = useMemo<SnackbarController>(
     () => ({
       show: message => setCurrent(previous => ({key: (previous?.key ?? 0) + 1, message})),
       hide: message => setCurrent(shown => (shown?.message === message ? null : shown)),
-      addClearance(height) {
-        const clearance = {height};
+      addClearance(clearance) {
         setClearances(all => [...all, clearance]);
         return () => setClearances(all => all.filter(other => other !== clearance));
       },
@@ -23,7 +27,8 @@ export function SnackbarHost({children}: {children: ReactNode}) {
     [],
   );
   const dismiss = useCallback(() => setCurrent(null), []);
-  const bottom = Math.max(insets.bottom, ...clearances.map(({height}) => height));
+  const bottom = Math.max(insets.bottom, ...clearances.map(clearance => clearance.bottom));
+  const left = Math.max(insets.left, ...clearances.map(clearance => clearance.left));
 
   return (
     <SnackbarContext value={controller}>
@@ -32,7 +37,7 @@ export function SnackbarHost({children}: {children: ReactNode}) {
         <View
           aria-live="polite"
           collapsable={false}
-          style={[styles.region, {bottom, left: insets.left, right: insets.right}]}
+          style={[styles.region, {bottom, left, right: insets.right}]}
         >
           {current && <Snackbar key={current.key} message={current.message} onDismiss={dismiss} />}
         </View>

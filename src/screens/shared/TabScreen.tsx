@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SnackbarAnchor} from '../../components/snackbar/SnackbarAnchor';
 import {Text} from '../../components/Text';
-import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
+import {CONTENT_COLUMN, GUTTER, SPACING, TAB_RAIL_WIDTH} from '../../theme/dimensions';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
 import {useIsLandscape} from './useIsLandscape';
@@ -44,6 +44,7 @@ export function TabScreen({title, actions, footer, isScrollable = true, children
       <SnackbarAnchor
         isActive={isFocused}
         bottomOffset={isBesideRail ? 0 : tabBarHeight}
+        leftOffset={isBesideRail ? insets.left + TAB_RAIL_WIDTH : 0}
         style={[styles.footer, {paddingBottom}]}
       >
         {footer}
