@@ -5,6 +5,7 @@
 // scenes to <output>/<file>-<variant>.png. A filter matches any part of `<file>-<name>`. The
 // variants `large-text` and `tablet` are rendered only on request.
 import {readdir} from 'node:fs/promises';
+import {availableParallelism} from 'node:os';
 import {basename, join} from 'node:path';
 import {parseArgs} from 'node:util';
 import {launchBrowser, VIEWPORTS} from '../test/e2e/support/browser.mjs';
@@ -96,12 +97,19 @@ const {filters, variantNames, outputDirectory} = parseOptions();
 const features = await loadFeatures(filters);
 const browser = await launchBrowser();
 const server = await startPreviewServer();
-try {
-  for (const feature of features) {
-    for (const variantName of variantNames) {
-      await captureFeature(browser, server.url, feature, variantName, outputDirectory);
-    }
+const pendingJobs = features.flatMap(feature =>
+  variantNames.map(variantName => ({feature, variantName})),
+);
+
+async function runPendingJobs() {
+  while (pendingJobs.length > 0) {
+    const {feature, variantName} = pendingJobs.shift();
+    await captureFeature(browser, server.url, feature, variantName, outputDirectory);
   }
+}
+
+try {
+  await Promise.all(Array.from({length: availableParallelism()}, runPendingJobs));
 } finally {
   await browser.close();
   await server.close();
