@@ -1,7 +1,7 @@
 import {getCenter, waitForAnimations} from '../../test/e2e/support/actions.mjs';
 import {
   getEditorTile,
-  getPageTab,
+  holdAtEdge,
   liftTile,
   openLayoutEditor,
   pressButton,
@@ -40,10 +40,8 @@ export const scenes = [
     await page.mouse.move(x + 20, y + 20, {steps: 10});
   }),
   createScene('new-page', async page => {
-    const {x, y} = await getCenter(getPageTab(page));
     await liftTile(page, 'Camera');
-    await page.mouse.move(x, y, {steps: 10});
-    await page.getByRole('img', {name: 'Page 3 of'}).waitFor();
+    await holdAtEdge(page, 3);
   }),
   createScene('five-columns', page => page.getByRole('radio', {name: '5 columns'}).click()),
   createScene('removed', async page => {

@@ -66,7 +66,7 @@ describe.each(['canvas', 'list'])('in the %s', view => {
 });
 
 describe('undo', () => {
-  test('in the snackbar brings a removed tile back', async () => {
+  test('in the toolbar brings a removed tile back', async () => {
     await openLayoutEditor(SMALL_LAYOUT);
     await removeTile('Bluetooth');
 
@@ -75,13 +75,31 @@ describe('undo', () => {
     expect(listTileLabels()).toEqual(SMALL_LAYOUT_LABELS);
   });
 
-  test('leaves the snackbar with the next edit', async () => {
+  test('leaves the toolbar with the next edit', async () => {
     await openLayoutEditor(SMALL_LAYOUT);
     await removeTile('Bluetooth');
 
-    await pressControl('radio', '3 columns, 4 rows');
+    await runMoveAction('Wi-Fi, 1×1, page 1', 'Move later');
 
     expect(screen.queryByText('Bluetooth removed')).not.toBeOnTheScreen();
+  });
+
+  test('leaves the toolbar when another tile is selected', async () => {
+    await openLayoutEditor(SMALL_LAYOUT);
+    await removeTile('Bluetooth');
+
+    await selectTile('Wi-Fi');
+
+    expect(screen.getByRole('button', {name: 'Remove Wi-Fi'})).toBeOnTheScreen();
+  });
+
+  test('leaves the toolbar with Done', async () => {
+    await openLayoutEditor(SMALL_LAYOUT);
+    await removeTile('Bluetooth');
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', {name: 'Position & animation'})).toBeOnTheScreen();
   });
 
   test('in the app bar takes back one edit at a time', async () => {

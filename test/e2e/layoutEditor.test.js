@@ -1,20 +1,22 @@
-import {
-  getAppWindow,
-  getCenter,
-  getPanel,
-  openPanel,
-  waitForAnimations,
-  waitUntil,
-} from './support/actions.mjs';
+import {getCenter, getPanel, openPanel, waitForAnimations, waitUntil} from './support/actions.mjs';
 import {VIEWPORTS} from './support/browser.mjs';
+import {findControlDefects} from './support/controls.mjs';
 import {
+  findOverlappingTiles,
   getEditorTile,
-  getPageTab,
+  holdAtEdge,
   liftTile,
   openLayoutEditor,
   pressButton,
 } from './support/layoutEditor.mjs';
 import {setUpPhones} from './support/setUpPhones.mjs';
+
+const GRID_LABELS = [
+  '3 columns, 4 rows',
+  '4 columns, 4 rows',
+  '4 columns, 5 rows',
+  '5 columns, 5 rows',
+];
 
 const openPhone = setUpPhones();
 
@@ -47,15 +49,6 @@ async function dragInListToFirstRow(page, label) {
   await page.mouse.down();
   await waitForAnimations(page);
   await releaseAt(page, {x: grip.x, y});
-}
-
-/** Holds the lifted tile at the right edge until the canvas shows the page with `pageNumber`. */
-async function holdAtEdge(page, pageNumber) {
-  const {x, y} = await getCenter(getPageTab(page));
-  await page.mouse.move(x, y, {steps: 12});
-  await getAppWindow(page)
-    .getByRole('img', {name: `Page ${pageNumber} of`})
-    .waitFor();
 }
 
 function getPanelTileBox(page, label) {
@@ -145,12 +138,44 @@ test('the list scrolls to a tile that was just added', async () => {
   });
 });
 
-test.each(['small', 'landscape'])('a 1×1 tile is a 48 dp target on a %s screen', async name => {
-  const page = await openEditor({viewport: VIEWPORTS[name]});
+describe.each([
+  ['a phone', {viewport: VIEWPORTS.phone}],
+  ['a small phone', {viewport: VIEWPORTS.small}],
+  ['a small phone with large text', {viewport: VIEWPORTS.small, fontScale: 2}],
+  ['a phone in landscape', {viewport: VIEWPORTS.landscape}],
+])('on %s', (_, options) => {
+  test.each(GRID_LABELS)('the targets of %s are 48 dp and do not overlap', async gridLabel => {
+    const page = await openEditor(options);
+    await page.getByRole('radio', {name: gridLabel}).click();
+    await waitForAnimations(page);
 
-  const {width, height} = await getEditorTile(page, 'Camera').boundingBox();
+    expect(await findControlDefects(page)).toEqual([]);
+    expect(await findOverlappingTiles(page)).toEqual([]);
+  });
+});
 
-  expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(48);
+test('a drop hits its cell on a canvas that is scrolled', async () => {
+  const page = await openEditor({viewport: VIEWPORTS.small, fontScale: 2});
+  await getEditorTile(page, 'Camera').scrollIntoViewIfNeeded();
+  const target = await getCenter(getEditorTile(page, 'Sound'));
+  await liftTile(page, 'Camera');
+  await releaseAt(page, target);
+
+  await waitUntil(async () => {
+    const {x, y} = await getCenter(getEditorTile(page, 'Camera'));
+    expect(Math.hypot(x - target.x, y - target.y)).toBeLessThan(1);
+  });
+});
+
+test('Next page slides the second page into the canvas', async () => {
+  const page = await openEditor();
+  const {x: firstColumnX} = await getEditorTile(page, 'Wi-Fi').boundingBox();
+
+  await pressButton(page, 'Next page');
+
+  await waitUntil(async () => {
+    expect((await getEditorTile(page, 'Calendar').boundingBox()).x).toBeCloseTo(firstColumnX, 0);
+  });
 });
 
 test('the app picker mounts only a window of 1,000 apps', async () => {

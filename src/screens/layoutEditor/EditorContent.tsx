@@ -18,8 +18,7 @@ import {GridSelector} from './GridSelector';
 import {TileList} from './list/TileList';
 import {OpeningControls} from './opening/OpeningControls';
 import {OpeningPreview} from './opening/OpeningPreview';
-import {LayoutToolbar} from './toolbar/LayoutToolbar';
-import {TileToolbar} from './toolbar/TileToolbar';
+import {EditorToolbar} from './toolbar/EditorToolbar';
 import {useIsCompactEditor} from './useIsCompactEditor';
 import type {LayoutEditor} from './useLayoutEditor';
 
@@ -58,11 +57,10 @@ export function EditorContent({editor}: {editor: LayoutEditor}) {
     if (view === 'opening') {
       return <OpeningControls editor={editor} onClose={() => setView('canvas')} />;
     }
-    return editor.selectedTile ? (
-      <TileToolbar editor={editor} tile={editor.selectedTile} onAddTile={openGallery} />
-    ) : (
-      <LayoutToolbar
+    return (
+      <EditorToolbar
         editor={editor}
+        isCanvasShown={view === 'canvas'}
         hasGridSelector={isGridInToolbar}
         onAddTile={openGallery}
         onEditOpening={() => setView('opening')}
@@ -81,14 +79,12 @@ export function EditorContent({editor}: {editor: LayoutEditor}) {
           />
         }
         topControls={view !== 'opening' && !isGridInToolbar && <GridSelector editor={editor} />}
-        bottomControls={
-          <>
-            {renderToolbar()}
-            <ButtonRow>
-              <Button title="Cancel" onPress={navigation.goBack} />
-              <Button title="Save" variant="filled" onPress={saveDraft} />
-            </ButtonRow>
-          </>
+        bottomControls={renderToolbar()}
+        buttons={
+          <ButtonRow>
+            <Button title="Cancel" onPress={navigation.goBack} />
+            <Button title="Save" variant="filled" onPress={saveDraft} />
+          </ButtonRow>
         }
       >
         <ActivePanelStyle grid={editor.layout}>{renderView()}</ActivePanelStyle>

@@ -1,6 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {useColors} from '../../theme/ColorsContext';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {StackScreen} from '../shared/StackScreen';
@@ -8,23 +12,44 @@ import {useHasTwoColumns} from '../shared/useHasTwoColumns';
 
 const TITLE = 'Layout';
 const SIDEBAR_WIDTH = 380;
+/** In a narrower window, five columns of 48 dp targets need the gutter. */
+const MIN_REGULAR_WIDTH = 620;
 
 interface EditorFrameProps {
   actions: ReactNode;
   /** Above and below `children` on an upright phone, and beside them in landscape. */
   topControls: ReactNode;
   bottomControls: ReactNode;
+  /** Always at the bottom of the window. */
+  buttons: ReactNode;
   children: ReactNode;
 }
 
-export function EditorFrame({actions, topControls, bottomControls, children}: EditorFrameProps) {
+export function EditorFrame({
+  actions,
+  topControls,
+  bottomControls,
+  buttons,
+  children,
+}: EditorFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const hasTwoColumns = useHasTwoColumns();
+  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
 
   if (!hasTwoColumns) {
     return (
-      <StackScreen title={TITLE} actions={actions} footer={bottomControls} isScrollable={false}>
+      <StackScreen
+        title={TITLE}
+        actions={actions}
+        footer={
+          <>
+            {bottomControls}
+            {buttons}
+          </>
+        }
+        isScrollable={false}
+      >
         <View style={styles.column}>
           {topControls}
           <View style={styles.fill}>{children}</View>
@@ -37,7 +62,7 @@ export function EditorFrame({actions, topControls, bottomControls, children}: Ed
   const stageMargins = {
     marginTop: insets.top + SPACING.xs,
     marginBottom: insets.bottom + SPACING.xs,
-    marginRight: insets.right + GUTTER,
+    marginRight: insets.right + (isNarrow ? SPACING.xs : GUTTER),
   };
   return (
     <View style={[styles.columns, {backgroundColor: colors.background}]}>
@@ -47,6 +72,7 @@ export function EditorFrame({actions, topControls, bottomControls, children}: Ed
             <View style={styles.controls}>
               {topControls}
               {bottomControls}
+              <View style={styles.buttons}>{buttons}</View>
             </View>
           </StackScreen>
         </SafeAreaInsetsContext>
@@ -61,5 +87,6 @@ const styles = StyleSheet.create({
   column: {...CONTENT_COLUMN, flex: 1, gap: SPACING.sm, paddingHorizontal: GUTTER},
   columns: {flex: 1, flexDirection: 'row'},
   sidebar: {maxWidth: '57%'},
-  controls: {gap: SPACING.sm},
+  controls: {flexGrow: 1, gap: SPACING.sm},
+  buttons: {marginTop: 'auto'},
 });

@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {useCallback, useEffect, useState} from 'react';
-import {useSnackbarController} from '../../components/snackbar/SnackbarContext';
+import {useState} from 'react';
 import {
   createDraft,
   type DraftHistory,
@@ -14,41 +13,36 @@ export interface EditableDraft {
   draft: LayoutDraft;
   hasChanges: boolean;
   canUndo: boolean;
-  /** `snackbarText` is shown with an Undo action for as long as this edit is the latest. */
-  editDraft(changes: Partial<LayoutDraft>, snackbarText?: string): void;
+  /** Describes the latest edit while the toolbar offers to undo it. */
+  undoOffer: string | null;
+  editDraft(changes: Partial<LayoutDraft>, undoOffer?: string): void;
   undoDraftEdit(): void;
+  dismissUndoOffer(): void;
 }
 
 export function useDraftHistory(): EditableDraft {
   const {dataStore} = useRuntime();
-  const snackbar = useSnackbarController();
   const [savedDraft] = useState(() => createDraft(dataStore.getState()));
   const [history, setHistory] = useState<DraftHistory>({draft: savedDraft, previousDrafts: []});
-  const [undoOffer, setUndoOffer] = useState<{text: string} | null>(null);
+  const [undoOffer, setUndoOffer] = useState<string | null>(null);
 
-  function editDraft(changes: Partial<LayoutDraft>, snackbarText?: string) {
+  function editDraft(changes: Partial<LayoutDraft>, newUndoOffer?: string) {
     setHistory(current => recordEdit(current, {...current.draft, ...changes}));
-    setUndoOffer(snackbarText === undefined ? null : {text: snackbarText});
+    setUndoOffer(newUndoOffer ?? null);
   }
 
-  const undoDraftEdit = useCallback(() => {
+  function undoDraftEdit() {
     setHistory(undoEdit);
     setUndoOffer(null);
-  }, []);
-
-  useEffect(() => {
-    if (undoOffer) {
-      const message = {...undoOffer, action: {title: 'Undo', onPress: undoDraftEdit}};
-      snackbar.show(message);
-      return () => snackbar.hide(message);
-    }
-  }, [undoOffer, snackbar, undoDraftEdit]);
+  }
 
   return {
     draft: history.draft,
     hasChanges: !isEqual(history.draft, savedDraft),
     canUndo: history.previousDrafts.length > 0,
+    undoOffer,
     editDraft,
     undoDraftEdit,
+    dismissUndoOffer: () => setUndoOffer(null),
   };
 }

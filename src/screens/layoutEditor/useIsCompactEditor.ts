@@ -1,7 +1,7 @@
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useHasLargeText} from '../../components/useHasLargeText';
 
-const MIN_REGULAR_HEIGHT = 720;
+const MIN_REGULAR_HEIGHT = 760;
 
 /** Whether the whole panel, between all the controls, would shrink its tiles below 48 dp. */
 export function useIsCompactEditor(): boolean {

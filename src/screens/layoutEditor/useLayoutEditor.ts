@@ -37,7 +37,10 @@ export function useLayoutEditor(): LayoutEditor {
     pageCount,
     pageIndex: Math.min(pageIndex, pageCount - 1),
     setPageIndex,
-    selectTile: setSelectedTileId,
+    selectTile(tileId) {
+      editableDraft.dismissUndoOffer();
+      setSelectedTileId(tileId);
+    },
     editTile(tileId, editedLayout) {
       editableDraft.editDraft({layout: editedLayout});
       setSelectedTileId(tileId);

@@ -7,8 +7,6 @@ const CONTROLS = `:is(button, input, textarea, [tabindex="0"], ${CONTROL_ROLES.m
 
 /** The only controls that may be smaller than MIN_TARGET_SIZE. */
 const SIZE_EXCEPTIONS = [
-  // The layout editor's canvas is the panel scaled to fit. Its list view has full-size rows.
-  {selector: '[aria-label="Panel canvas"] *', minSize: 40},
   // These share one cell of the panel with a slider. At a larger tile size they have 48 dp.
   {selector: '.panel-window [aria-label="Auto brightness"]', minSize: 30},
   // These share the 2×1 music tile. A tap on the tile opens a sheet with full-size controls.

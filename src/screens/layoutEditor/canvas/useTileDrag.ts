@@ -16,7 +16,7 @@ const PAGE_TURN_DELAY_MS = 700;
 
 /** What the canvas shows: the draft, or during a drag the arrangement that a drop would give. */
 export function useTileDrag(editor: LayoutEditor, fit: Fit, gridTop: number) {
-  const {layout} = editor;
+  const {layout, setPageIndex} = editor;
   const {metrics} = usePanelStyle();
   const performHaptic = useHaptics();
   const corner = useSharedValue<Point>({x: 0, y: 0});
@@ -42,10 +42,11 @@ export function useTileDrag(editor: LayoutEditor, fit: Fit, gridTop: number) {
       const timer = setTimeout(() => {
         performHaptic('tick');
         setDrag(current => current && {...current, pageIndex: nextPageIndex});
+        setPageIndex(nextPageIndex);
       }, PAGE_TURN_DELAY_MS);
       return () => clearTimeout(timer);
     }
-  }, [nextPageIndex, pageIndex, performHaptic]);
+  }, [nextPageIndex, pageIndex, performHaptic, setPageIndex]);
 
   function liftTile(hover: Hover) {
     performHaptic('dragStart');

@@ -21,6 +21,8 @@ import {useScrollToRow} from './useScrollToRow';
 
 /** More than Android's touch slop. Otherwise the library's drag can take a swipe from the list. */
 const DRAG_ACTIVATION_DISTANCE = 12;
+/** With the library's 30 dp, lifting the last row in view scrolls the list before any move. */
+const AUTOSCROLL_THRESHOLD = 12;
 
 interface KeyedRow extends LayoutRow {
   key: string;
@@ -82,6 +84,7 @@ export function TileList({editor}: {editor: LayoutEditor}) {
       renderItem={renderRow}
       initialNumToRender={12}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      autoscrollThreshold={AUTOSCROLL_THRESHOLD}
       animationConfig={SPRINGS.sheet}
       onDragBegin={() => performHaptic('dragStart')}
       onPlaceholderIndexChange={() => performHaptic('tick')}

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
@@ -12,6 +13,7 @@ interface LayoutToolbarProps {
   editor: LayoutEditor;
   /** Saves a row where the window is short. The buttons shrink to their icons. */
   hasGridSelector: boolean;
+  accessory: ReactNode;
   onAddTile(): void;
   onEditOpening(): void;
 }
@@ -20,17 +22,19 @@ interface LayoutToolbarProps {
 export function LayoutToolbar({
   editor,
   hasGridSelector,
+  accessory,
   onAddTile,
   onEditOpening,
 }: LayoutToolbarProps) {
   const caption =
     editor.layout.tiles.length > 0
-      ? 'Hold a tile to move it. Tap to resize or remove.'
+      ? 'Hold a tile to move it.\nTap to resize or remove.'
       : 'Add a tile to get started.';
 
   return hasGridSelector ? (
     <Toolbar
       caption={caption}
+      accessory={accessory}
       control={<GridSelector editor={editor} />}
       buttons={
         <>
@@ -47,6 +51,7 @@ export function LayoutToolbar({
   ) : (
     <Toolbar
       caption={caption}
+      accessory={accessory}
       control={<Button title={OPENING_TITLE} icon="smartphone" isCompact onPress={onEditOpening} />}
       buttons={
         <Button

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {IconButton} from '../../../components/IconButton';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {getTileSize, TILE_SIZES, type TilePlacement} from '../../../domain/layout';
@@ -11,11 +12,12 @@ const SIZE_OPTIONS = TILE_SIZES.map(size => ({value: size, title: formatTileSize
 interface TileToolbarProps {
   editor: LayoutEditor;
   tile: TilePlacement;
+  accessory: ReactNode;
   onAddTile(): void;
 }
 
 /** Shown while `tile` is selected. */
-export function TileToolbar({editor, tile, onAddTile}: TileToolbarProps) {
+export function TileToolbar({editor, tile, accessory, onAddTile}: TileToolbarProps) {
   const {layout} = editor;
   const name = editor.getTileName(tile);
 
@@ -23,6 +25,7 @@ export function TileToolbar({editor, tile, onAddTile}: TileToolbarProps) {
     <Toolbar
       caption={name}
       isCaptionEmphasized
+      accessory={accessory}
       control={
         <SegmentedControl
           label={`Size of ${name}`}

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Text} from '../../../components/Text';
-import {SPACING} from '../../../theme/dimensions';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/dimensions';
 
 /** On a narrower screen, six 48 dp targets need part of the gutter. */
 const MIN_REGULAR_WIDTH = 328;
@@ -10,28 +10,40 @@ const MIN_REGULAR_WIDTH = 328;
 interface ToolbarProps {
   caption: string;
   isCaptionEmphasized?: boolean;
+  /** Follows the caption on its row. */
+  accessory: ReactNode;
   /** Takes the width that `buttons` leave. */
   control: ReactNode;
   buttons: ReactNode;
 }
 
 /** Every toolbar has the same height, so that selecting a tile never rescales the canvas. */
-export function Toolbar({caption, isCaptionEmphasized = false, control, buttons}: ToolbarProps) {
+export function Toolbar({
+  caption,
+  isCaptionEmphasized = false,
+  accessory,
+  control,
+  buttons,
+}: ToolbarProps) {
   const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
 
   return (
     <View style={styles.toolbar}>
-      <Text
-        variant="caption"
-        tone={isCaptionEmphasized ? 'primary' : 'secondary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit={!isCaptionEmphasized}
-        maxFontSizeMultiplier={1.3}
-        style={[styles.caption, isCaptionEmphasized && styles.emphasized]}
-      >
-        {caption}
-      </Text>
-      <View style={styles.controls}>
+      <View style={[styles.row, styles.captionRow]}>
+        <Text
+          aria-live="polite"
+          variant={isCaptionEmphasized ? 'label' : 'caption'}
+          tone={isCaptionEmphasized ? 'primary' : 'secondary'}
+          numberOfLines={2}
+          adjustsFontSizeToFit={!isCaptionEmphasized}
+          maxFontSizeMultiplier={1.3}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+        {accessory}
+      </View>
+      <View style={styles.row}>
         <View style={[styles.control, isNarrow && styles.narrowControl]}>{control}</View>
         {buttons}
       </View>
@@ -40,11 +52,12 @@ export function Toolbar({caption, isCaptionEmphasized = false, control, buttons}
 }
 
 const styles = StyleSheet.create({
-  toolbar: {gap: SPACING.xs},
-  caption: {textAlign: 'center'},
-  emphasized: {fontWeight: '600'},
+  // The caption's row has white space of its own.
+  toolbar: {marginTop: -SPACING.sm},
+  captionRow: {height: MIN_TOUCH_SIZE},
+  caption: {flex: 1, paddingLeft: SPACING.xs},
   // Lines up the last icon button's disc, which is smaller than its target, with the canvas.
-  controls: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.xs},
   control: {flex: 1, marginRight: SPACING.xs},
   narrowControl: {marginLeft: -SPACING.xs, marginRight: 0},
 });
