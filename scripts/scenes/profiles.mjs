@@ -55,6 +55,11 @@ async function openEditor(page) {
 const revokeDndAccess = page =>
   page.evaluate(() => window.sidelight.phone.permissions.revoke('dndAccess'));
 
+const failAlarms = page =>
+  page.evaluate(() => {
+    window.sidelight.phone.faults.inject('scheduler', 'setAlarm', 'unavailable');
+  });
+
 const sceneSteps = {
   empty: openTab,
   week: openWeek,
@@ -89,6 +94,15 @@ const sceneSteps = {
     await openWeek(page);
     await revokeDndAccess(page);
     await page.evaluate(() => window.sidelight.phone.clock.advanceTo('2027-01-12T22:31'));
+  },
+  async 'failed-alarm'(page) {
+    await failAlarms(page);
+    await openWeek(page);
+  },
+  async 'failed-alarm-chooser'(page) {
+    await failAlarms(page);
+    await storeWeek(page);
+    await press(page, 'Switching paused');
   },
   editor: openEditor,
   async 'editor-end'(page) {

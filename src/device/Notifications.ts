@@ -6,7 +6,7 @@ import type {Unsubscribe} from './Observable';
  * service posts under the same id. They are ongoing; the others can be dismissed.
  */
 export type NotificationId =
-  'panel-service' | 'recorder-service' | 'recording-result' | 'profile-result';
+  'panel-service' | 'recorder-service' | 'recording-result' | 'profile-result' | 'profile-alarm';
 
 export type NotificationActionId = 'turn-off-panel' | 'stop-recording';
 

@@ -5,12 +5,14 @@ import {createDataStore, type DataStore} from '../store/dataStore';
 import {createDeviceStores, type DeviceStores} from '../store/deviceStore';
 import {addWindowWriteRetries} from './addWindowWriteRetries';
 import {createPurchaseStore, type PurchaseStore} from './pro/purchaseStore';
+import {type AlarmStore, createAlarmStore} from './profiles/alarmStore';
 import {createRecorderStore, type RecorderStore} from './recorder/recorderStore';
 
 /** What the app, the panel and the headless task share. A process has one. */
 export interface Runtime extends DeviceStores, Omit<LoadResult, 'data'> {
   device: Device;
   dataStore: DataStore;
+  alarmStore: AlarmStore;
   purchaseStore: PurchaseStore;
   recorderStore: RecorderStore;
   /** The keys of the unreadable records that the user has not acknowledged yet. */
@@ -37,6 +39,7 @@ export function createRuntime(rawDevice: Device): Runtime {
   return {
     device: addWindowWriteRetries(timedDevice, deviceStores.deviceStore),
     dataStore,
+    alarmStore: createAlarmStore(),
     purchaseStore: createPurchaseStore(),
     recorderStore: createRecorderStore(),
     ...deviceStores,

@@ -4,6 +4,7 @@ import {Chip} from '../../components/Chip';
 import {findProfile} from '../../domain/profile';
 import {useData} from '../../services/hooks';
 import {NO_LIMIT, ProfileChooserSheet} from './ProfileChooserSheet';
+import {useHasAlarmFailed} from './useHasAlarmFailed';
 import {useProfileActions} from './useProfileActions';
 import {useUpcomingSwitch} from './useUpcomingSwitch';
 
@@ -13,20 +14,26 @@ export function ActiveProfileChip() {
     findProfile(profiles, settings.activeProfileId),
   );
   const {next, restore} = useUpcomingSwitch();
+  const hasAlarmFailed = useHasAlarmFailed();
   const {apply, resultSheet} = useProfileActions();
   const [isChooserOpen, setIsChooserOpen] = useState(false);
   const scheduledEnd = next?.profileId === profile?.id ? null : next;
   const end = restore?.isFirst ? restore : scheduledEnd;
   const activeTitle = profile && (end ? `${profile.name} until ${end.timeText}` : profile.name);
+  const openChooser = () => setIsChooserOpen(true);
 
   return (
     <View style={styles.row}>
-      <Chip
-        icon={profile?.icon ?? 'sliders'}
-        title={activeTitle ?? 'Choose a profile'}
-        label={activeTitle && `Active profile: ${activeTitle}`}
-        onPress={() => setIsChooserOpen(true)}
-      />
+      {hasAlarmFailed ? (
+        <Chip icon="alert-triangle" title="Switching paused" onPress={openChooser} />
+      ) : (
+        <Chip
+          icon={profile?.icon ?? 'sliders'}
+          title={activeTitle ?? 'Choose a profile'}
+          label={activeTitle && `Active profile: ${activeTitle}`}
+          onPress={openChooser}
+        />
+      )}
       {isChooserOpen && (
         <ProfileChooserSheet
           initialMinutes={NO_LIMIT}

@@ -4,6 +4,7 @@ import {Sheet} from '../../components/Sheet';
 import {TIMED_APPLY_MINUTES} from '../../domain/automation';
 import {formatDuration} from '../../domain/profiles/describeProfile';
 import {useData} from '../../services/hooks';
+import {AlarmFailureNotice} from './AlarmFailureNotice';
 import {ProfileChoices} from './ProfileChoices';
 
 export const NO_LIMIT = 0;
@@ -26,6 +27,7 @@ export function ProfileChooserSheet({initialMinutes, onApply, onClose}: ProfileC
 
   return (
     <Sheet title="Apply a profile" onClose={onClose}>
+      <AlarmFailureNotice />
       <SegmentedControl<number>
         label="Duration"
         options={DURATION_OPTIONS}

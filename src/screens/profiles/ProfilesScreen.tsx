@@ -5,6 +5,7 @@ import {Deferred} from '../../components/Deferred';
 import {IconButton} from '../../components/IconButton';
 import {RowGroup} from '../../components/RowGroup';
 import {TabScreen} from '../shared/TabScreen';
+import {AlarmFailureNotice} from './AlarmFailureNotice';
 import {LastFailureNotice} from './LastFailureNotice';
 import {ProfileRow} from './ProfileRow';
 import {ScheduleOverview} from './ScheduleOverview';
@@ -28,6 +29,7 @@ export function ProfilesScreen() {
       title="Profiles"
       actions={<IconButton icon="plus" label="New profile" onPress={openEditor} />}
     >
+      <AlarmFailureNotice />
       <LastFailureNotice actions={actions} />
       <RowGroup>
         {profiles.slice(0, rowCount).map(profile => (

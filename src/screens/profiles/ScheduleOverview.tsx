@@ -13,6 +13,7 @@ import {listRunningSchedules} from '../../domain/schedule';
 import {useData, useDeviceState} from '../../services/hooks';
 import {ProfileChoices} from './ProfileChoices';
 import {ScheduleAccessRow} from './ScheduleAccessRow';
+import {useHasAlarmFailed} from './useHasAlarmFailed';
 import {useUpcomingSwitch} from './useUpcomingSwitch';
 import {WeekTimeline} from './WeekTimeline';
 
@@ -29,6 +30,7 @@ export function ScheduleOverview() {
     neededKeys.filter(key => permissions?.[key] === false),
   );
   const {next} = useUpcomingSwitch();
+  const hasAlarmFailed = useHasAlarmFailed();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const nextProfile = findProfile(data.profiles, next?.profileId ?? null);
   const hasOneProfile = new Set(timeline?.flat().map(({profileId}) => profileId)).size === 1;
@@ -43,7 +45,7 @@ export function ScheduleOverview() {
     <>
       {timeline ? (
         <RowGroup title="This week" footnote={hasOneProfile ? ONE_PROFILE_HINT : undefined}>
-          {next && nextProfile && (
+          {next && nextProfile && !hasAlarmFailed && (
             <Row
               icon="clock"
               title={`Next: ${nextProfile.name} at ${next.timeText}`}

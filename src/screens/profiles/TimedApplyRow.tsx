@@ -3,21 +3,29 @@ import {Button} from '../../components/Button';
 import {Row} from '../../components/Row';
 import {TIMED_APPLY_MINUTES} from '../../domain/automation';
 import {ProfileChooserSheet} from './ProfileChooserSheet';
+import {useHasAlarmFailed} from './useHasAlarmFailed';
 import type {ProfileActions} from './useProfileActions';
-import {useUpcomingSwitch} from './useUpcomingSwitch';
+import {type UpcomingRestore, useUpcomingSwitch} from './useUpcomingSwitch';
+
+function describeRestore(restore: UpcomingRestore, hasAlarmFailed: boolean) {
+  if (hasAlarmFailed) {
+    return {title: "Won't switch back", subtitle: 'No alarm is set'};
+  }
+  return restore.isFirst
+    ? {title: `Switches back at ${restore.timeText}`, subtitle: `In ${restore.delayText}`}
+    : {title: 'On until the next switch', subtitle: 'A schedule comes first'};
+}
 
 export function TimedApplyRow({actions}: {actions: ProfileActions}) {
   const {restore} = useUpcomingSwitch();
+  const hasAlarmFailed = useHasAlarmFailed();
   const [isChooserOpen, setIsChooserOpen] = useState(false);
 
   if (restore) {
     return (
       <Row
         icon="timer"
-        title={
-          restore.isFirst ? `Switches back at ${restore.timeText}` : 'On until the next switch'
-        }
-        subtitle={restore.isFirst ? `In ${restore.delayText}` : 'A schedule comes first'}
+        {...describeRestore(restore, hasAlarmFailed)}
         trailing={<Button title="End now" isCompact onPress={actions.endTimed} />}
       />
     );

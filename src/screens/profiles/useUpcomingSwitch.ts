@@ -15,10 +15,12 @@ interface UpcomingTime {
   delayText: string;
 }
 
+/** The end of a timed apply. `isFirst` is false when a schedule will replace it. */
+export type UpcomingRestore = UpcomingTime & {isFirst: boolean};
+
 interface UpcomingSwitch {
   next: (UpcomingTime & {profileId: string}) | null;
-  /** The end of a timed apply. `isFirst` is false when a schedule will replace it. */
-  restore: (UpcomingTime & {isFirst: boolean}) | null;
+  restore: UpcomingRestore | null;
 }
 
 /** Both parts are null until the clock has been read. */

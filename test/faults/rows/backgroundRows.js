@@ -148,7 +148,10 @@ export const BACKGROUND_ROWS = [
     start: startInBackground({data: {schedules: [createSchedule('night', '10:00')]}}),
     act: ({phone}) => runAndSettle(() => phone.reboot()),
     // Without an alarm, the missed switch is made when a window next shows.
-    expectFailure: ({phone}) => expect(phone.scheduler.getAlarm()).toBeNull(),
+    expectFailure({phone}) {
+      expect(phone.scheduler.getAlarm()).toBeNull();
+      expect(phone.notifications.findById('profile-alarm')).not.toBeNull();
+    },
     async retry(session) {
       await session.phone.clock.advanceTo('2027-01-12T10:30');
       await reopenPanel(session);

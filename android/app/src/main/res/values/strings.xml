@@ -14,6 +14,7 @@
     <string name="channel_recorder_service">Recording in progress</string>
     <string name="channel_recording_result">Finished recordings</string>
     <string name="channel_profile_result">Profile problems</string>
+    <string name="channel_profile_alarm">Automatic switching paused</string>
 
     <string name="video_player_missing">No app on this phone can play the recording.</string>
     <string name="video_missing">This recording has been moved or deleted.</string>
