@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Animated, StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useColors} from '../theme/ColorsContext';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../theme/dimensions';
 import {PressTarget} from './PressTarget';
@@ -21,6 +21,8 @@ interface SegmentedControlProps<Value> {
 }
 
 const TRACK_PADDING = SPACING.xs;
+/** Above this the longest title outgrows an equal share, so each segment takes its title's width. */
+const MAX_FONT_SCALE_FOR_EQUAL_WIDTHS = 1.15;
 
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -29,6 +31,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const hasEqualWidths = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_EQUAL_WIDTHS;
   const [trackWidth, setTrackWidth] = useState(0);
   const selectedIndex = options.findIndex(option => option.value === value);
   const indicatorIndex = useSpringValue(selectedIndex);
@@ -45,10 +48,11 @@ export function SegmentedControl<Value extends string | number>({
       onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
       style={[styles.track, {backgroundColor: colors.fill}]}
     >
-      {trackWidth > 0 && selectedIndex >= 0 && (
+      {hasEqualWidths && trackWidth > 0 && selectedIndex >= 0 && (
         <Animated.View
           style={[
             styles.indicator,
+            styles.slidingIndicator,
             {width: segmentWidth, backgroundColor: colors.accent, transform: [{translateX}]},
           ]}
         />
@@ -61,8 +65,13 @@ export function SegmentedControl<Value extends string | number>({
           aria-checked={index === selectedIndex}
           pressedScale={0.94}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={[styles.segment, hasEqualWidths ? styles.equalSegment : styles.fittedSegment]}
         >
+          {!hasEqualWidths && index === selectedIndex && (
+            <View
+              style={[styles.indicator, styles.fixedIndicator, {backgroundColor: colors.accent}]}
+            />
+          )}
           <Text
             variant="label"
             color={index === selectedIndex ? colors.onAccent : colors.textSecondary}
@@ -84,14 +93,16 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: TRACK_PADDING,
     bottom: TRACK_PADDING,
-    left: TRACK_PADDING,
     borderRadius: RADIUS.pill,
   },
+  slidingIndicator: {left: TRACK_PADDING},
+  fixedIndicator: {left: 0, right: 0},
   segment: {
-    flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
   },
+  equalSegment: {flex: 1},
+  fittedSegment: {flexGrow: 1, flexShrink: 1, minWidth: MIN_TOUCH_SIZE},
 });
