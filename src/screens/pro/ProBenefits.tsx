@@ -35,7 +35,7 @@ export function ProBenefits({isUnlocked}: {isUnlocked: boolean}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.lg},
+  card: {gap: SPACING.md, paddingVertical: 14},
   benefit: {flexDirection: 'row', alignItems: 'center', gap: 14},
   text: {flex: 1},
 });

@@ -1,22 +1,28 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {findTheme} from '../../domain/themes/resolveTheme';
 import {useData} from '../../services/hooks';
 import {listPremiumThemes} from '../../services/pro/premiumThemes';
-import {SPACING} from '../../theme/dimensions';
 import type {ScreenProps} from '../routes';
 import {Headline} from '../shared/Headline';
-import {StackScreen} from '../shared/StackScreen';
-import {useIsLandscape} from '../shared/useIsLandscape';
-import {Checkout} from './Checkout';
+import {useHasTwoColumns} from '../shared/useHasTwoColumns';
+import {CheckoutButtons} from './CheckoutButtons';
+import {getCheckoutMessage} from './checkoutMessages';
+import {CheckoutNotice} from './CheckoutNotice';
 import {ProBenefits} from './ProBenefits';
+import {ProLayout} from './ProLayout';
 import {ThemeShowcase} from './ThemeShowcase';
+import {useCheckout} from './useCheckout';
+import {usePrice} from './usePrice';
 import {useProStatus} from './useProStatus';
 
 export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
-  const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
+  const hasColumns = useHasTwoColumns() && isShortWindow;
   const status = useProStatus();
+  const price = usePrice();
+  const checkout = useCheckout();
   const savedThemes = useData(data => data.themes);
   const {themeId} = route.params;
 
@@ -27,6 +33,7 @@ export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
   }, [themeId, savedThemes]);
 
   const isOwned = status === 'owned';
+  const message = isOwned ? null : getCheckoutMessage(status, checkout.step, price.status);
   const offerTitle = featuredTheme
     ? `Get ${featuredTheme.name} and ${themes.length - 1} more`
     : 'Unlock every theme';
@@ -35,40 +42,21 @@ export function ProScreen({route, navigation}: ScreenProps<'Pro'>) {
   ) : (
     <Headline title={offerTitle} message="Pay once. No subscription." />
   );
-  const showcase = <ThemeShowcase key={themeId} themes={themes} />;
-  const benefits = <ProBenefits isUnlocked={isOwned} />;
 
   return (
-    <StackScreen
-      title="Sidelight Pro"
-      footer={
+    <ProLayout
+      hasColumns={hasColumns}
+      headline={headline}
+      showcase={<ThemeShowcase key={themeId} themes={themes} />}
+      benefits={<ProBenefits isUnlocked={isOwned} />}
+      notice={message && <CheckoutNotice {...message} />}
+      buttons={
         isOwned ? (
           <Button title="Done" variant="filled" onPress={navigation.goBack} />
         ) : (
-          <Checkout status={status} />
+          <CheckoutButtons status={status} price={price} checkout={checkout} isRow={hasColumns} />
         )
       }
-    >
-      {isLandscape ? (
-        <View style={styles.columns}>
-          <View style={styles.column}>{showcase}</View>
-          <View style={styles.column}>
-            {headline}
-            {benefits}
-          </View>
-        </View>
-      ) : (
-        <>
-          {headline}
-          {showcase}
-          {benefits}
-        </>
-      )}
-    </StackScreen>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', gap: SPACING.xl},
-  column: {flex: 1, gap: SPACING.md},
-});

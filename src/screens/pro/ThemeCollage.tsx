@@ -1,8 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import type {Theme} from '../../domain/theme';
 import {ThemeThumbnail} from '../themes/ThemeThumbnail';
 
 const SIZE_RATIO = 0.36;
+/** In a narrower frame the collage is less high than the frame, so that it keeps its sides. */
+const MIN_ASPECT_RATIO = 1.5;
 
 /** `x` and `y` are fractions of the collage's height, measured from its center. */
 const PLACEMENTS = [
@@ -13,20 +16,27 @@ const PLACEMENTS = [
 ];
 
 /** Tilted thumbnails on both sides of the panel preview. */
-export function ThemeCollage({themes, height}: {themes: readonly Theme[]; height: number}) {
+export function ThemeCollage({themes}: {themes: readonly Theme[]}) {
+  const [height, setHeight] = useState(0);
+
+  function fitFrame({nativeEvent: {layout}}: LayoutChangeEvent) {
+    setHeight(Math.min(layout.height, layout.width / MIN_ASPECT_RATIO));
+  }
+
   return (
-    <View style={[StyleSheet.absoluteFill, styles.collage]}>
-      {PLACEMENTS.map(({x, y, rotate}, index) => {
-        const theme = themes[index];
-        const transform = [{translateX: x * height}, {translateY: y * height}, {rotate}];
-        return (
-          theme && (
-            <View key={rotate} style={[styles.card, {transform}]}>
-              <ThemeThumbnail theme={theme} size={Math.round(height * SIZE_RATIO)} />
-            </View>
-          )
-        );
-      })}
+    <View onLayout={fitFrame} style={[StyleSheet.absoluteFill, styles.collage]}>
+      {height > 0 &&
+        PLACEMENTS.map(({x, y, rotate}, index) => {
+          const theme = themes[index];
+          const transform = [{translateX: x * height}, {translateY: y * height}, {rotate}];
+          return (
+            theme && (
+              <View key={rotate} style={[styles.card, {transform}]}>
+                <ThemeThumbnail theme={theme} size={Math.round(height * SIZE_RATIO)} />
+              </View>
+            )
+          );
+        })}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {memo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
 import {DEFAULT_THEME} from '../../domain/builtInThemes';
 import type {Theme} from '../../domain/theme';
@@ -9,27 +9,20 @@ import {RADIUS, SPACING} from '../../theme/dimensions';
 import {ThemeCollage} from './ThemeCollage';
 import {ThemeStrip} from './ThemeStrip';
 
-const WINDOW_HEIGHT_RATIO = 0.3;
-const MIN_PREVIEW_HEIGHT = 180;
-const MAX_PREVIEW_HEIGHT = 380;
+const MIN_PREVIEW_HEIGHT = 136;
 
-/** The user's own panel in whichever of `themes` they tap. It starts with the first. */
-export function ThemeShowcase({themes}: {themes: readonly Theme[]}) {
-  const windowHeight = useWindowDimensions().height;
+/** The user's own panel in whichever of `themes` they tap. It grows into the free height. */
+export const ThemeShowcase = memo(function Showcase({themes}: {themes: readonly Theme[]}) {
   const [theme, setTheme] = useState(themes[0] ?? DEFAULT_THEME);
   const index = themes.indexOf(theme);
   const nextThemes = [...themes.slice(index + 1), ...themes.slice(0, index)];
-  const height = Math.min(
-    Math.max(windowHeight * WINDOW_HEIGHT_RATIO, MIN_PREVIEW_HEIGHT),
-    MAX_PREVIEW_HEIGHT,
-  );
 
   return (
     <View style={styles.showcase}>
       <PanelPreview
         theme={theme}
-        style={[styles.preview, {height}]}
-        backdrop={<ThemeCollage themes={nextThemes} height={height} />}
+        style={styles.preview}
+        backdrop={<ThemeCollage themes={nextThemes} />}
       />
       <View style={styles.caption}>
         <Text variant="label" style={styles.name}>
@@ -42,11 +35,16 @@ export function ThemeShowcase({themes}: {themes: readonly Theme[]}) {
       <ThemeStrip themes={themes} selectedTheme={theme} onSelect={setTheme} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  showcase: {gap: SPACING.sm},
-  preview: {borderRadius: RADIUS.sheet, padding: SPACING.md},
+  showcase: {flexGrow: 1, gap: SPACING.sm},
+  preview: {
+    flexGrow: 1,
+    height: MIN_PREVIEW_HEIGHT,
+    borderRadius: RADIUS.sheet,
+    padding: SPACING.md,
+  },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,13 @@ const PURCHASE_BUSY_TIMEOUT_MS = 15_000;
 export type CheckoutStep =
   'idle' | 'purchasing' | 'purchaseFailed' | 'restoring' | 'restoreFailed' | 'restoreAnswered';
 
-export function useCheckout() {
+export interface Checkout {
+  step: CheckoutStep;
+  purchase(): void;
+  restore(): void;
+}
+
+export function useCheckout(): Checkout {
   const runtime = useRuntime();
   const [step, setStep] = useState<CheckoutStep>('idle');
 
