@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import * as v from 'valibot';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
-import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {type Schedule, ScheduleSchema} from '../../../domain/schedule';
 import {SPACING} from '../../../theme/dimensions';
 import {DayPicker} from './DayPicker';
+import {TieNote} from './TieNote';
 import {TimePicker} from './TimePicker';
 
 interface ScheduleSheetProps {
@@ -49,14 +49,17 @@ export function ScheduleSheet({
       title={onDelete ? 'Edit schedule' : 'New schedule'}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          {onDelete ? (
-            <Button title="Delete" variant="destructive" onPress={deleteSchedule} />
-          ) : (
-            <Button title="Cancel" onPress={onClose} />
-          )}
-          <Button title="Done" variant="filled" isDisabled={!result.success} onPress={finish} />
-        </ButtonRow>
+        <>
+          {tieText && <TieNote text={tieText} />}
+          <ButtonRow>
+            {onDelete ? (
+              <Button title="Delete" variant="destructive" onPress={deleteSchedule} />
+            ) : (
+              <Button title="Cancel" onPress={onClose} />
+            )}
+            <Button title="Done" variant="filled" isDisabled={!result.success} onPress={finish} />
+          </ButtonRow>
+        </>
       }
     >
       <View style={styles.pickers}>
@@ -65,7 +68,6 @@ export function ScheduleSheet({
           <DayPicker days={days} error={daysError} onChange={setDays} />
         </View>
       </View>
-      {tieText && <Notice title={tieText} />}
     </Sheet>
   );
 }

@@ -22,6 +22,8 @@ export function TimePicker({initialTime, onChange}: TimePickerProps) {
   const [typedFields, setTypedFields] = useState<TimeFields | null>(null);
   const fields = typedFields ?? splitTime(lastValidTime, is24Hour);
   const isValid = joinTime(fields, is24Hour) !== null;
+  const isFieldInvalid = (unit: 'hour' | 'minute') =>
+    joinTime({...splitTime(lastValidTime, is24Hour), [unit]: fields[unit]}, is24Hour) === null;
 
   function changeFields(changes: Partial<TimeFields>) {
     const nextFields = {...fields, ...changes};
@@ -55,6 +57,7 @@ export function TimePicker({initialTime, onChange}: TimePickerProps) {
         <TimeUnitField
           label="Hour"
           text={fields.hour}
+          hasError={isFieldInvalid('hour')}
           onChangeText={typeHour}
           onStep={direction => stepUnit('hour', direction)}
           onBlur={normalizeFields}
@@ -66,6 +69,7 @@ export function TimePicker({initialTime, onChange}: TimePickerProps) {
           ref={minuteInput}
           label="Minute"
           text={fields.minute}
+          hasError={isFieldInvalid('minute')}
           onChangeText={minute => changeFields({minute})}
           onStep={direction => stepUnit('minute', direction)}
           onBlur={normalizeFields}
@@ -73,7 +77,7 @@ export function TimePicker({initialTime, onChange}: TimePickerProps) {
         {!is24Hour && <PeriodToggle isPm={fields.isPm} onChange={isPm => changeFields({isPm})} />}
       </View>
       {!isValid && (
-        <Text role="alert" variant="caption" tone="error">
+        <Text role="alert" variant="caption" tone="error" style={styles.error}>
           {is24Hour ? 'Enter a time from 00:00 to 23:59.' : 'Enter a time from 1:00 to 12:59.'}
         </Text>
       )}
@@ -82,8 +86,9 @@ export function TimePicker({initialTime, onChange}: TimePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', marginVertical: -8},
+  container: {maxWidth: '100%', alignItems: 'center', marginVertical: -8},
   row: {flexDirection: 'row', alignItems: 'center'},
+  error: {textAlign: 'center'},
   colon: {
     width: 24,
     marginBottom: 6,

@@ -1,6 +1,7 @@
 import {type ComponentRef, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
+import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import {useColors} from '../../../theme/ColorsContext';
 import {RADIUS} from '../../../theme/dimensions';
 import {INPUT_TEXT} from '../../../theme/typography';
@@ -9,6 +10,7 @@ interface TimeUnitFieldProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
   label: 'Hour' | 'Minute';
   text: string;
+  hasError: boolean;
   onChangeText(text: string): void;
   onStep(direction: 1 | -1): void;
   onBlur(): void;
@@ -19,13 +21,16 @@ export function TimeUnitField({
   ref,
   label,
   text,
+  hasError,
   onChangeText,
   onStep,
   onBlur,
 }: TimeUnitFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const borderColor = isFocused ? colors.accent : colors.surface;
+  const isShortWindow = useIsShortWindow();
+  const validBorderColor = isFocused ? colors.accent : colors.surface;
+  const borderColor = hasError ? colors.errorIcon : validBorderColor;
 
   return (
     <View style={styles.column}>
@@ -34,7 +39,13 @@ export function TimeUnitField({
         label={`Later ${label.toLowerCase()}`}
         onPress={() => onStep(1)}
       />
-      <View style={[styles.box, {backgroundColor: colors.surface, borderColor}]}>
+      <View
+        style={[
+          styles.box,
+          isShortWindow && styles.smallBox,
+          {backgroundColor: colors.surface, borderColor},
+        ]}
+      >
         <TextInput
           ref={ref}
           aria-label={label}
@@ -50,7 +61,7 @@ export function TimeUnitField({
             setIsFocused(false);
             onBlur();
           }}
-          style={[styles.input, {color: colors.text}]}
+          style={[styles.input, isShortWindow && styles.smallInput, {color: colors.text}]}
         />
       </View>
       <IconButton
@@ -73,4 +84,6 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
+  smallBox: {width: 76, height: 64},
+  smallInput: {fontSize: 36},
 });
