@@ -5,6 +5,8 @@ import {useColors} from '../../theme/ColorsContext';
 import {GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../theme/dimensions';
 import {BOTTOM_FADE_HEIGHT, BottomFade} from '../BottomFade';
 import {SnackbarAnchor} from '../snackbar/SnackbarAnchor';
+import {useIsKeyboardVisible} from '../useIsKeyboardVisible';
+import {useIsShortWindow} from '../useIsShortWindow';
 import {ModalTitle} from './ModalTitle';
 import {useDragToDismiss} from './useDragToDismiss';
 
@@ -33,6 +35,10 @@ export function SheetSurface({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isHeaderCompact = useIsShortWindow() || isKeyboardVisible;
+  // The keyboard covers the navigation bar.
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   const [height, setHeight] = useState(frame.height);
   const {dragOffset, panHandlers} = useDragToDismiss(onClose);
   const slideOffset = progress.interpolate({inputRange: [0, 1], outputRange: [height, 0]});
@@ -57,7 +63,7 @@ export function SheetSurface({
           },
         ]}
       >
-        <View {...panHandlers} style={styles.header}>
+        <View {...panHandlers} style={[styles.header, isHeaderCompact && styles.compactHeader]}>
           <View style={[styles.grip, {backgroundColor: colors.outline}]} />
           {!isTitleHidden && <ModalTitle title={title} numberOfLines={2} style={styles.title} />}
         </View>
@@ -73,7 +79,7 @@ export function SheetSurface({
           </ScrollView>
         )}
         {(!isFullHeight || Boolean(footer)) && <BottomFade />}
-        <SnackbarAnchor style={{paddingBottom: insets.bottom}}>
+        <SnackbarAnchor style={{paddingBottom: bottomInset}}>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </SnackbarAnchor>
       </Animated.View>
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
   },
   fill: {flex: 1},
   header: {alignItems: 'center', gap: SPACING.md, padding: GUTTER, paddingTop: 10},
+  compactHeader: {gap: 6, paddingTop: SPACING.sm, paddingBottom: SPACING.sm},
   grip: {width: 32, height: 4, borderRadius: RADIUS.pill, opacity: 0.6},
   title: {textAlign: 'center', userSelect: 'none'},
   scrollView: {flexGrow: 0},

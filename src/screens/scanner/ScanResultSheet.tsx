@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Sheet} from '../../components/Sheet';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {useSnackbar} from '../../components/useSnackbar';
 import {useDevice} from '../../device/DeviceContext';
 import {createViewIntent} from '../../domain/createViewIntent';
@@ -21,6 +22,7 @@ export function ScanResultSheet({text, closeTitle, onClose}: ScanResultSheetProp
   const {sharing, intents} = useDevice();
   const runAction = useDeviceAction();
   const showSnackbar = useSnackbar();
+  const isShortWindow = useIsShortWindow();
   const link = parseWebLink(text);
 
   async function copyText() {
@@ -33,6 +35,8 @@ export function ScanResultSheet({text, closeTitle, onClose}: ScanResultSheetProp
     runAction(intents.startActivity([createViewIntent(url)]), 'No app could open this link.');
   }
 
+  const closeButton = <Button title={closeTitle} variant="text" onPress={onClose} />;
+
   return (
     <Sheet
       title={link ? 'Link found' : 'Text found'}
@@ -40,6 +44,7 @@ export function ScanResultSheet({text, closeTitle, onClose}: ScanResultSheetProp
       footer={
         <View style={styles.footer}>
           <ButtonRow>
+            {isShortWindow && closeButton}
             <Button
               title="Copy"
               icon="copy"
@@ -55,7 +60,7 @@ export function ScanResultSheet({text, closeTitle, onClose}: ScanResultSheetProp
               />
             )}
           </ButtonRow>
-          <Button title={closeTitle} variant="text" onPress={onClose} />
+          {!isShortWindow && closeButton}
         </View>
       }
     >
