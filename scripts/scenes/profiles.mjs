@@ -114,6 +114,17 @@ const sceneSteps = {
     await press(page, 'New profile');
     await press(page, 'Save');
   },
+  async 'long-name'(page) {
+    await storeOwnProfiles(page);
+    await openTab(page);
+    await press(page, /^Edit Long drive/);
+    await page.getByRole('textbox').fill('Long drive to the grandparents and back');
+  },
+  async discard(page) {
+    await openEditor(page);
+    await page.getByRole('textbox').fill('Sleep');
+    await press(page, 'Back');
+  },
   async icons(page) {
     await openEditor(page);
     await press(page, 'Change icon');
@@ -125,6 +136,14 @@ const sceneSteps = {
   async schedule(page) {
     await openEditor(page);
     await press(page, /^22:30/);
+  },
+  async 'schedule-errors'(page) {
+    await openEditor(page);
+    await press(page, /^22:30/);
+    await press(page, 'Weekends', 'radio');
+    await press(page, 'Saturday', 'checkbox');
+    await press(page, 'Sunday', 'checkbox');
+    await page.getByRole('textbox', {name: 'Hour'}).fill('25');
   },
   async 'schedule-tie'(page) {
     await page.evaluate(() =>

@@ -15,6 +15,8 @@ async function scanCode(page, text) {
 const sceneSteps = {
   viewfinder: startCamera,
   link: page => scanCode(page, 'https://menu.example.com/harbor-cafe?table=4'),
+  'long-link': page =>
+    scanCode(page, `https://${'accounts.example.com.'.repeat(4)}example.org/${'a1b2'.repeat(60)}`),
   text: page => scanCode(page, 'Locker 214\nCollect before Friday, 18:00'),
   'long-text': page => scanCode(page, '0123456789'.repeat(700)),
   async denied(page) {

@@ -55,6 +55,16 @@ export const scenes = [
     },
   },
   {
+    name: 'page-unavailable',
+    async run(page) {
+      await page.evaluate(() => {
+        window.sidelight.phone.faults.inject('intents', 'startActivity', 'unavailable');
+      });
+      await openExplanation(page, 'Modify system settings');
+      await pressButton(page, 'Continue');
+    },
+  },
+  {
     name: 'restricted-settings',
     async run(page) {
       await openExplanation(page, 'Notification access');
