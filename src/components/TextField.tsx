@@ -73,7 +73,7 @@ export function TextField({label, error, hint, counter, trailing, ...inputProps}
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  inset: {paddingHorizontal: SPACING.xs},
+  inset: {paddingHorizontal: SPACING.md},
   box: {flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.lg},
   input: {
     ...INPUT_TEXT,

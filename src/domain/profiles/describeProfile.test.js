@@ -2,8 +2,8 @@ import {findBuiltInProfile, LEAVE_ALL} from '../profile';
 import {describeDays, describeProfile, formatDuration, formatUpcomingTime} from './describeProfile';
 
 test.each([
-  [findBuiltInProfile('night'), 'Silent · 10% · DND on'],
-  [{...LEAVE_ALL, brightness: 0, dnd: 'off'}, '0% · DND off'],
+  [findBuiltInProfile('night'), 'Silent\u00A0· 10%\u00A0· DND\u00A0on'],
+  [{...LEAVE_ALL, brightness: 0, dnd: 'off'}, '0%\u00A0· DND\u00A0off'],
   [LEAVE_ALL, 'Changes nothing yet'],
 ])('profile %# is described by what it sets', (profile, expected) => {
   expect(describeProfile(profile)).toBe(expected);

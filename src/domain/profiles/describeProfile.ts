@@ -13,6 +13,8 @@ import {DAY_MINUTES, type Tie} from '../schedule';
 import type {RingMode} from '../sound';
 import type {SettingKey, SettingValues} from './settingValues';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const RING_MODE_NAMES: Record<RingMode, string> = {
   ring: 'Ring',
   vibrate: 'Vibrate',
@@ -31,11 +33,11 @@ export function describeProfile(profile: ProfileSettings): string {
   const parts = [
     ringMode !== 'leave' && RING_MODE_NAMES[ringMode],
     brightness !== null && `${brightness}%`,
-    (dnd === 'on' || (dnd === 'off' && ringMode === 'leave')) && `DND ${dnd}`,
-    rotation !== 'leave' && `Rotate ${rotation}`,
+    (dnd === 'on' || (dnd === 'off' && ringMode === 'leave')) && `DND${NO_BREAK_SPACE}${dnd}`,
+    rotation !== 'leave' && `Rotate${NO_BREAK_SPACE}${rotation}`,
     themeId !== null && 'Theme',
   ].filter(Boolean);
-  return parts.join(' · ') || 'Changes nothing yet';
+  return parts.join(`${NO_BREAK_SPACE}· `) || 'Changes nothing yet';
 }
 
 /** The value that `values` gives `setting`, such as "Silent", "10%" or "On". The theme has none. */

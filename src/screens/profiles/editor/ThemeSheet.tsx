@@ -1,11 +1,12 @@
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
+import {BOTTOM_FADE_HEIGHT, BottomFade} from '../../../components/BottomFade';
 import {ChoiceRow} from '../../../components/ChoiceRow';
 import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {SETTING_NAMES} from '../../../domain/profiles/describeReport';
 import type {Theme} from '../../../domain/theme';
 import {isThemeLocked} from '../../../domain/themes/isThemeLocked';
+import {RecyclingList} from '../../shared/RecyclingList';
 import {ThemeThumbnail} from '../../themes/ThemeThumbnail';
 
 const THUMBNAIL_SIZE = 48;
@@ -21,9 +22,10 @@ interface ThemeSheetProps {
 export function ThemeSheet({themes, selectedThemeId, isPro, onSelect, onClose}: ThemeSheetProps) {
   return (
     <Sheet title={SETTING_NAMES.theme} isFullHeight onClose={onClose}>
-      <FlashList
+      <RecyclingList
         data={themes}
         keyExtractor={theme => theme.id}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <ChoiceRow
             title="Leave"
@@ -47,8 +49,12 @@ export function ThemeSheet({themes, selectedThemeId, isPro, onSelect, onClose}: 
           />
         )}
       />
+      <BottomFade />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({leaveIcon: {width: THUMBNAIL_SIZE, alignItems: 'center'}});
+const styles = StyleSheet.create({
+  content: {paddingBottom: BOTTOM_FADE_HEIGHT},
+  leaveIcon: {width: THUMBNAIL_SIZE, alignItems: 'center'},
+});
