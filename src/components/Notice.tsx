@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useColors} from '../theme/ColorsContext';
 import {SPACING} from '../theme/dimensions';
+import {TEXT_VARIANTS} from '../theme/typography';
 import {Card} from './Card';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -16,10 +17,13 @@ interface NoticeProps {
 /** A warning that stays on the screen until its cause is gone. */
 export function Notice({title, message, children}: NoticeProps) {
   const colors = useColors();
+  const titleLineHeight = TEXT_VARIANTS.row.lineHeight * useWindowDimensions().fontScale;
 
   return (
     <Card style={styles.card}>
-      <Icon name="alert-triangle" color={colors.warningIcon} />
+      <View style={[styles.icon, {height: titleLineHeight}]}>
+        <Icon name="alert-triangle" color={colors.warningIcon} />
+      </View>
       <View style={styles.body}>
         <View accessible role="alert" style={styles.texts}>
           <Text variant="row">{title}</Text>
@@ -33,6 +37,7 @@ export function Notice({title, message, children}: NoticeProps) {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: 14},
+  icon: {justifyContent: 'center'},
   body: {flex: 1},
   texts: {gap: 2},
   actions: {
