@@ -67,6 +67,11 @@ export function getSpanSize({w, h}: Pick<TilePlacement, 'w' | 'h'>, metrics: Pan
   return {width: w * (cellWidth + gap) - gap, height: h * (rowHeight + gap) - gap};
 }
 
+/** The width of a 2×1 or 2×2 tile. */
+export function getCardWidth(metrics: PanelMetrics): number {
+  return getSpanSize({w: 2, h: 1}, metrics).width;
+}
+
 /** The frame of a packed tile on the strip of all pages, which lie side by side. */
 export function getTileFrame(
   tile: Pick<TilePlacement, 'col' | 'row' | 'w' | 'h'>,

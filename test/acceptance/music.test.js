@@ -138,6 +138,15 @@ test('the 1×1 tile opens the full player', async () => {
   expect(getSlider('Track position')).toBeOnTheScreen();
 });
 
+test('the 2×1 tile leaves Previous to the full player', async () => {
+  await renderPlaying({}, {data: {layout: createLayout(['music', {size: '2x1'}])}});
+  expect(screen.queryByRole('button', {name: 'Previous track'})).toBeNull();
+
+  await press(getTile('Music'));
+
+  expect(getButton('Previous track')).toBeEnabled();
+});
+
 describe('with several sessions', () => {
   function renderSessions(radioFields) {
     return renderPanel({

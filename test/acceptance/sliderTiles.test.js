@@ -111,6 +111,15 @@ describe('brightness', () => {
     expect(screen.getByRole('switch', {name: 'Auto brightness'})).toBeChecked();
   });
 
+  test('a card on five columns leaves the Auto switch to its sheet', async () => {
+    await renderPanel({data: {layout: {...createLayout('brightness'), gridCols: 5}}});
+    expect(screen.queryByRole('switch', {name: 'Auto brightness'})).toBeNull();
+
+    await press(getTile('Brightness'));
+
+    expect(screen.getByRole('switch', {name: 'Auto brightness'})).toBeOnTheScreen();
+  });
+
   test('a drag turns adaptive brightness off, so that the value holds', async () => {
     const {phone} = await renderPanel({setUp: ({display}) => display.setState({isAdaptive: true})});
 

@@ -77,7 +77,7 @@ export function FlashlightTile({size}: {size: TileSize}) {
 
 const styles = StyleSheet.create({
   wide: {flexDirection: 'row', padding: 0},
-  wideButton: {zIndex: 2, justifyContent: 'center', paddingRight: 8},
+  wideButton: {justifyContent: 'center', paddingRight: 8},
   wideDetails: {flex: 1, justifyContent: 'center', gap: 4},
   large: {justifyContent: 'space-between'},
   largeButton: {flex: 1},

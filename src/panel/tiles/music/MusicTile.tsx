@@ -3,9 +3,11 @@ import {useDeviceState, useRuntime} from '../../../services/hooks';
 import {getMusicStatus, pressIdleMusicTile} from '../../../services/tiles/music';
 import {usePanelActions} from '../../usePanelActions';
 import {ButtonTile} from '../ButtonTile';
-import {MusicCard} from './MusicCard';
+import {IdleMusicCard} from './IdleMusicCard';
+import {LargeMusicCard} from './LargeMusicCard';
 import {NowPlayingSheet} from './NowPlayingSheet';
 import {useMusicPlayer} from './useMusicPlayer';
+import {WideMusicCard} from './WideMusicCard';
 
 export function MusicTile({size}: {size: TileSize}) {
   const runtime = useRuntime();
@@ -14,17 +16,18 @@ export function MusicTile({size}: {size: TileSize}) {
   const status = useDeviceState(snapshot => getMusicStatus(apiLevel, snapshot));
   const isIdle = useDeviceState(({media}) => media === null);
   const player = useMusicPlayer();
-  const expand = () => showSheet(<NowPlayingSheet />);
 
   if (!player || status.needsPermission) {
     const idleText = size === '1x1' ? 'Idle' : 'Nothing playing';
     const statusText = isIdle && !status.needsPermission ? idleText : '';
-    return (
-      <ButtonTile
-        status={{...status, statusText}}
-        size={size}
-        onPress={() => report(pressIdleMusicTile(runtime, status))}
-      />
+    const idleProps = {
+      status: {...status, statusText},
+      onPress: () => report(pressIdleMusicTile(runtime, status)),
+    };
+    return size === '2x2' ? (
+      <IdleMusicCard {...idleProps} />
+    ) : (
+      <ButtonTile {...idleProps} size={size} />
     );
   }
   if (size === '1x1') {
@@ -33,9 +36,9 @@ export function MusicTile({size}: {size: TileSize}) {
       <ButtonTile
         status={{...status, isActive: isPlaying, statusText: isPlaying ? 'Playing' : 'Paused'}}
         size={size}
-        onPress={expand}
+        onPress={() => showSheet(<NowPlayingSheet />)}
       />
     );
   }
-  return <MusicCard player={player} isLarge={size === '2x2'} onExpand={expand} />;
+  return size === '2x2' ? <LargeMusicCard player={player} /> : <WideMusicCard player={player} />;
 }

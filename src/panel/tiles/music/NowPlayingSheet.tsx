@@ -4,7 +4,6 @@ import {PanelPressable} from '../../parts/PanelPressable';
 import {PanelSheet} from '../../parts/PanelSheet';
 import {PanelText} from '../../parts/PanelText';
 import {Artwork} from './Artwork';
-import {ArtworkCard} from './ArtworkCard';
 import {PlaybackControls} from './PlaybackControls';
 import {SeekBar} from './SeekBar';
 import {SessionSwitch} from './SessionSwitch';
@@ -24,39 +23,33 @@ export function NowPlayingSheet() {
     );
   }
   const {session, title, artist} = player;
-  const trackText = (
-    <View accessible style={isShortWindow && styles.besideArtwork}>
-      <PanelText variant="value" numberOfLines={isShortWindow ? 1 : 2}>
-        {title}
-      </PanelText>
-      <PanelText variant="title" isSecondary style={styles.artist}>
-        {artist}
-      </PanelText>
-    </View>
-  );
   return (
     <PanelSheet title="Now playing">
-      <ArtworkCard artworkUri={session.artworkUri} style={styles.card}>
-        <View style={styles.header}>
-          <PanelPressable label={`Open ${session.appName}`} onPress={player.openApp}>
-            <Artwork uri={session.artworkUri} size={isShortWindow ? 64 : 112} />
-          </PanelPressable>
-          {isShortWindow && trackText}
-          <SessionSwitch player={player} />
+      <View style={styles.header}>
+        <PanelPressable label={`Open ${session.appName}`} onPress={player.openApp}>
+          <Artwork uri={session.artworkUri} size={isShortWindow ? 88 : 112} />
+        </PanelPressable>
+        <View style={styles.details}>
+          <View accessible>
+            <PanelText variant="heading" numberOfLines={isShortWindow ? 1 : 2}>
+              {title}
+            </PanelText>
+            <PanelText variant="title" isSecondary style={styles.artist}>
+              {artist}
+            </PanelText>
+          </View>
+          <SessionSwitch player={player} style={styles.sessionSwitch} />
         </View>
-        {!isShortWindow && trackText}
-        <View>
-          <SeekBar player={player} height={6} />
-          <PlaybackControls player={player} playSize={56} />
-        </View>
-      </ArtworkCard>
+      </View>
+      <SeekBar player={player} height={6} />
+      <PlaybackControls player={player} playSize={56} />
     </PanelSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 16, padding: 16},
-  header: {flexDirection: 'row', alignItems: 'flex-start', gap: 12},
-  besideArtwork: {flex: 3, alignSelf: 'center'},
+  header: {flexDirection: 'row', gap: 14, marginBottom: 22},
+  details: {flex: 1, justifyContent: 'space-between', paddingTop: 2},
   artist: {marginTop: 2, fontWeight: '400'},
+  sessionSwitch: {alignItems: 'flex-start', justifyContent: 'flex-end'},
 });

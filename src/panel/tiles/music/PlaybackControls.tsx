@@ -6,7 +6,14 @@ import {IconShape} from '../../parts/IconShape';
 import {PanelPressable} from '../../parts/PanelPressable';
 import type {MusicPlayer} from './useMusicPlayer';
 
-export function PlaybackControls({player, playSize}: {player: MusicPlayer; playSize: number}) {
+interface PlaybackControlsProps {
+  player: MusicPlayer;
+  playSize: number;
+  /** With room for two buttons Previous is left out, and with room for one also Next. */
+  maxButtonCount?: number;
+}
+
+export function PlaybackControls({player, playSize, maxButtonCount = 3}: PlaybackControlsProps) {
   const {palette} = usePanelStyle();
   const {isPlaying, canPlayPause, canSkipNext, canSkipPrevious} = player.session;
   const iconSize = Math.round(Math.max(playSize * 0.46, 16));
@@ -18,9 +25,13 @@ export function PlaybackControls({player, playSize}: {player: MusicPlayer; playS
 
   return (
     <View style={styles.row}>
-      <PanelPressable {...getButtonProps('Previous track', canSkipPrevious, player.skipToPrevious)}>
-        <Icon name="skip-back" size={iconSize} color={palette.text} />
-      </PanelPressable>
+      {maxButtonCount >= 3 && (
+        <PanelPressable
+          {...getButtonProps('Previous track', canSkipPrevious, player.skipToPrevious)}
+        >
+          <Icon name="skip-back" size={iconSize} color={palette.text} />
+        </PanelPressable>
+      )}
       <PanelPressable
         {...getButtonProps(isPlaying ? 'Pause' : 'Play', canPlayPause, player.togglePlayback)}
       >
@@ -28,16 +39,17 @@ export function PlaybackControls({player, playSize}: {player: MusicPlayer; playS
           <Icon name={isPlaying ? 'pause' : 'play'} size={iconSize} color={palette.onAccent} />
         </IconShape>
       </PanelPressable>
-      <PanelPressable {...getButtonProps('Next track', canSkipNext, player.skipToNext)}>
-        <Icon name="skip-forward" size={iconSize} color={palette.text} />
-      </PanelPressable>
+      {maxButtonCount >= 2 && (
+        <PanelPressable {...getButtonProps('Next track', canSkipNext, player.skipToNext)}>
+          <Icon name="skip-forward" size={iconSize} color={palette.text} />
+        </PanelPressable>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Above the seek bar, whose touch area reaches into this row.
-  row: {zIndex: 2, flexDirection: 'row', justifyContent: 'center'},
+  row: {flexDirection: 'row', justifyContent: 'center'},
   button: {
     flex: 1,
     maxWidth: 88,

@@ -4,6 +4,7 @@ import {Icon} from '../../../components/Icon';
 import {useSliderValue} from '../../../components/useSliderValue';
 import {formatDuration} from '../../../domain/duration';
 import {getProgress} from '../../../services/tiles/music';
+import {MIN_TOUCH_SIZE} from '../../../theme/dimensions';
 import {usePanelStyle} from '../../PanelStyleContext';
 import {PanelSlider} from '../../parts/PanelSlider';
 import {PanelText} from '../../parts/PanelText';
@@ -16,6 +17,7 @@ const SEEK_TIMEOUT_MS = 1_500;
 /** The slider allocates an entry per step on each render, so it counts fractions, not seconds. */
 const STEP_COUNT = 400;
 
+/** The upper half of its target lies over the text above it, which takes no touch. */
 export function SeekBar({player, height}: {player: MusicPlayer; height: number}) {
   const {palette} = usePanelStyle();
   const {session} = player;
@@ -38,9 +40,11 @@ export function SeekBar({player, height}: {player: MusicPlayer; height: number})
     return () => clearTimeout(timer);
   }, [seek]);
 
+  const overhang = (MIN_TOUCH_SIZE - height) / 2;
+  const frame = {height: MIN_TOUCH_SIZE, paddingTop: overhang, marginTop: -overhang};
   if (!progress) {
     return (
-      <View style={styles.live}>
+      <View style={[styles.live, frame]}>
         <Icon name="radio" size={13} color={palette.secondaryText} />
         <PanelText variant="label" isSecondary>
           Live
@@ -53,7 +57,7 @@ export function SeekBar({player, height}: {player: MusicPlayer; height: number})
   const durationText = formatDuration(progress.durationMs);
   const track = <SliderTrack fraction={slider.value / STEP_COUNT} height={height} />;
   return (
-    <>
+    <View style={frame}>
       {session.canSeek ? (
         <PanelSlider
           {...slider}
@@ -76,11 +80,11 @@ export function SeekBar({player, height}: {player: MusicPlayer; height: number})
           {durationText}
         </PanelText>
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  live: {flexDirection: 'row', alignItems: 'center', gap: 5, height: 20},
+  live: {flexDirection: 'row', alignItems: 'center', gap: 5},
   times: {flexDirection: 'row', justifyContent: 'space-between', marginTop: 3},
 });

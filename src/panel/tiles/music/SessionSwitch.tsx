@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {MIN_TOUCH_SIZE} from '../../../theme/dimensions';
 import {usePanelStyle} from '../../PanelStyleContext';
@@ -6,8 +6,13 @@ import {PanelPressable} from '../../parts/PanelPressable';
 import {PanelText} from '../../parts/PanelText';
 import type {MusicPlayer} from './useMusicPlayer';
 
+interface SessionSwitchProps {
+  player: MusicPlayer;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Names the player. With several sessions it is a button that shows the next one. */
-export function SessionSwitch({player}: {player: MusicPlayer}) {
+export function SessionSwitch({player, style}: SessionSwitchProps) {
   const {palette, controlRadius} = usePanelStyle();
   const {session, nextSession} = player;
   const appName = (
@@ -16,13 +21,13 @@ export function SessionSwitch({player}: {player: MusicPlayer}) {
     </PanelText>
   );
   if (!nextSession) {
-    return <View style={[styles.target, styles.plain]}>{appName}</View>;
+    return <View style={[styles.target, style]}>{appName}</View>;
   }
   return (
     <PanelPressable
       label={`Switch to ${nextSession.appName}`}
       onPress={player.switchSession}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View style={[styles.chip, {backgroundColor: palette.track, borderRadius: controlRadius}]}>
         <Icon name="repeat" size={10} color={palette.text} />
@@ -33,8 +38,7 @@ export function SessionSwitch({player}: {player: MusicPlayer}) {
 }
 
 const styles = StyleSheet.create({
-  target: {flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-end'},
-  plain: {padding: 2},
+  target: {minHeight: MIN_TOUCH_SIZE},
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,5 +1,4 @@
-import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../../components/Icon';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useHaptics} from '../../../components/useHaptics';
 import {useDeviceState, useRuntime} from '../../../services/hooks';
 import {toggleAdaptiveBrightness} from '../../../services/tiles/sliders';
@@ -9,8 +8,15 @@ import {PanelPressable} from '../../parts/PanelPressable';
 import {PanelText} from '../../parts/PanelText';
 import {usePanelActions} from '../../usePanelActions';
 
-/** `isSmall` fits it into the badge line of a 2×1 card. */
-export function AutoBrightnessSwitch({isSmall = false}: {isSmall?: boolean}) {
+interface AutoBrightnessSwitchProps {
+  /** The size of the drawn switch, which may be smaller than its target. */
+  width: number;
+  height: number;
+  /** Positions the target, and the drawn switch in it. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function AutoBrightnessSwitch({width, height, style}: AutoBrightnessSwitchProps) {
   const runtime = useRuntime();
   const {report} = usePanelActions();
   const performHaptic = useHaptics();
@@ -31,18 +37,18 @@ export function AutoBrightnessSwitch({isSmall = false}: {isSmall?: boolean}) {
       aria-checked={isAdaptive}
       onPress={toggle}
       pressedScale={0.9}
-      style={isSmall ? styles.smallTarget : styles.target}
+      style={[styles.target, style]}
     >
-      <View
-        style={[
-          styles.chip,
-          isSmall ? styles.smallChip : styles.largeChip,
-          {backgroundColor, borderRadius: controlRadius},
-        ]}
-      >
-        {isAdaptive && <Icon name="check" size={isSmall ? 9 : 13} color={color} />}
-        <PanelText variant={isSmall ? 'caption' : 'label'} color={color}>
+      <View style={[styles.shape, {width, height, backgroundColor, borderRadius: controlRadius}]}>
+        <PanelText
+          variant={width < MIN_TOUCH_SIZE ? 'caption' : 'title'}
+          color={color}
+          style={styles.name}
+        >
           Auto
+        </PanelText>
+        <PanelText variant="caption" color={color} style={styles.state}>
+          {isAdaptive ? 'On' : 'Off'}
         </PanelText>
       </View>
     </PanelPressable>
@@ -50,20 +56,8 @@ export function AutoBrightnessSwitch({isSmall = false}: {isSmall?: boolean}) {
 }
 
 const styles = StyleSheet.create({
-  target: {minWidth: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, justifyContent: 'center'},
-  // It reaches past the card's corner, as far as the slider above it allows.
-  smallTarget: {
-    position: 'absolute',
-    zIndex: 2,
-    right: -4,
-    bottom: -8,
-    minWidth: 64,
-    paddingTop: 3,
-    paddingRight: 14,
-    paddingBottom: 14,
-    alignItems: 'flex-end',
-  },
-  chip: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center'},
-  smallChip: {gap: 2, paddingHorizontal: 7, paddingVertical: 1},
-  largeChip: {gap: 4, paddingHorizontal: 12, paddingVertical: 7},
+  target: {minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE},
+  shape: {alignItems: 'center', justifyContent: 'center'},
+  name: {fontWeight: '600'},
+  state: {marginTop: -2, fontWeight: '400'},
 });
