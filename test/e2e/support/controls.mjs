@@ -1,53 +1,37 @@
-const MIN_TARGET_SIZE = 48;
+export const MIN_TARGET_SIZE = 48;
 
 const APP_WINDOWS = ':is(.app-window, .panel-window)';
 const CONTROL_ROLES = 'button checkbox link radio searchbox slider switch tab textbox'.split(' ');
 // react-native-web gives every pressable a `tabindex`, with or without a role.
-const CONTROLS = `:is(button, input, textarea, [tabindex="0"], ${CONTROL_ROLES.map(role => `[role="${role}"]`)})`;
-
-/** The only controls that may be smaller than MIN_TARGET_SIZE. */
-const SIZE_EXCEPTIONS = [
-  // These share one cell of the panel with a slider. At a larger tile size they have 48 dp.
-  {selector: '.panel-window [aria-label="Auto brightness"]', minSize: 30},
-  // These share the 2×1 music tile. A tap on the tile opens a sheet with full-size controls.
-  {
-    selector:
-      '.panel-window :is([aria-label^="Music,"], [aria-label$=" track"], [aria-label="Pause"], [aria-label="Play"])',
-    minSize: 40,
-  },
-];
+export const CONTROLS = `:is(button, input, textarea, [tabindex="0"], ${CONTROL_ROLES.map(role => `[role="${role}"]`)})`;
 
 /** Describes each control of the app and the panel that a screen reader can reach. */
 function listControls(page) {
-  return page.locator(`${APP_WINDOWS} ${CONTROLS}`).evaluateAll(
-    (elements, exceptions) =>
-      elements
-        .filter(element => element.checkVisibility())
-        .filter(element => !element.closest('[aria-hidden="true"], [inert]'))
-        .map(element => {
-          const {width, height} = element.getBoundingClientRect();
-          const exception = exceptions.find(({selector}) => element.matches(selector));
-          return {
-            hasRole: element.matches('[role], button, input, textarea'),
-            label: element.ariaLabel?.trim() ?? '',
-            html: element.outerHTML.slice(0, 120),
-            width: Math.round(width),
-            height: Math.round(height),
-            minSize: exception?.minSize,
-          };
-        }),
-    SIZE_EXCEPTIONS,
+  return page.locator(`${APP_WINDOWS} ${CONTROLS}`).evaluateAll(elements =>
+    elements
+      .filter(element => element.checkVisibility())
+      .filter(element => !element.closest('[aria-hidden="true"], [inert]'))
+      .map(element => {
+        const {width, height} = element.getBoundingClientRect();
+        return {
+          hasRole: element.matches('[role], button, input, textarea'),
+          label: element.ariaLabel?.trim() ?? '',
+          html: element.outerHTML.slice(0, 120),
+          width: Math.round(width),
+          height: Math.round(height),
+        };
+      }),
   );
 }
 
 /** One message for each missing role, missing label and small target on the page. */
 export async function findControlDefects(page) {
   const controls = await listControls(page);
-  return controls.flatMap(({hasRole, label, html, width, height, minSize = MIN_TARGET_SIZE}) =>
+  return controls.flatMap(({hasRole, label, html, width, height}) =>
     [
       !hasRole && `No role: ${label || html}`,
       !label && `No label: ${html}`,
-      Math.min(width, height) < minSize && `${width}x${height} dp: ${label || html}`,
+      Math.min(width, height) < MIN_TARGET_SIZE && `${width}x${height} dp: ${label || html}`,
     ].filter(Boolean),
   );
 }
