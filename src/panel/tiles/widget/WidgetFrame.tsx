@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
+import {Icon} from '../../../components/Icon';
 import type {TileSize} from '../../../domain/layout';
 import {TILE_CATALOG} from '../../../domain/tileCatalog';
 import type {WidgetKey} from '../../../domain/tileKeys';
@@ -27,7 +28,7 @@ export function WidgetFrame({tileKey, size, description, style, children}: Widge
   const panelStyle = usePanelStyle();
   const {report} = usePanelActions();
   const openSettings = useTileSettings(tileKey);
-  const {label} = TILE_CATALOG[tileKey];
+  const {label, icon} = TILE_CATALOG[tileKey];
   const isUnknown = description === undefined;
   return (
     <PanelPressable
@@ -38,7 +39,14 @@ export function WidgetFrame({tileKey, size, description, style, children}: Widge
     >
       {isUnknown ? (
         <>
-          <PanelText variant="label">{label}</PanelText>
+          <Icon
+            name={icon}
+            size={size === '2x2' ? 40 : 20}
+            color={panelStyle.palette.secondaryText}
+          />
+          <PanelText variant="label" style={styles.label}>
+            {label}
+          </PanelText>
           <PanelText variant="caption" isSecondary>
             No data
           </PanelText>
@@ -52,4 +60,5 @@ export function WidgetFrame({tileKey, size, description, style, children}: Widge
 
 const styles = StyleSheet.create({
   centered: {alignItems: 'center', justifyContent: 'center', padding: 0},
+  label: {marginTop: 6},
 });
