@@ -99,8 +99,9 @@
 .open-panel-widget {
   gap: 8px;
   height: 56px;
-  padding: 0 16px;
+  padding: 0 12px;
   border-radius: 24px;
+  line-height: 1.2;
 }
 
 .feed-row {
