@@ -64,7 +64,7 @@ export function getTileSize({w, h}: Pick<TilePlacement, 'w' | 'h'>): TileSize {
   if (h === 2) {
     return '2x2';
   }
-  return w === 2 ? '2x1' : '1x1';
+  return w === 1 ? '1x1' : '2x1';
 }
 
 export const TILE_SPANS: Record<TileSize, Pick<TilePlacement, 'w' | 'h'>> = {

@@ -1,39 +1,36 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {PanelBackground} from './PanelBackground';
 import {PanelHeader} from './PanelHeader';
 import {usePanelStyle} from './PanelStyleContext';
 import {ProfileChips} from './ProfileChips';
 
+/** From this width the profile chips fit into the header, which saves a row in landscape. */
+const MIN_WIDTH_FOR_HEADER_CHIPS = 520;
+
 interface PanelProps {
   /** The tiles: a `PanelGrid`, or `EmptyPanel`. */
   children: ReactNode;
-  /** Beyond this height the panel scrolls. */
+  /** At this height `children` must shrink, as a `PanelScrollView` does. */
   maxHeight?: number;
 }
 
 /** The panel's surface, header and footer, in the overlay and in every preview. */
 export function Panel({children, maxHeight}: PanelProps) {
   const {theme, metrics} = usePanelStyle();
-  const content = (
-    <View style={{paddingBottom: metrics.padding}}>
-      <PanelHeader />
-      {children}
-      <ProfileChips />
-    </View>
-  );
+  const hasFooter = metrics.width < MIN_WIDTH_FOR_HEADER_CHIPS;
+  const surface = {
+    width: metrics.width,
+    maxHeight,
+    paddingBottom: metrics.padding,
+    borderRadius: theme.cornerRadius,
+  };
   return (
-    <View
-      style={[styles.panel, {width: metrics.width, maxHeight, borderRadius: theme.cornerRadius}]}
-    >
+    <View style={[styles.panel, surface]}>
       <PanelBackground />
-      {maxHeight === undefined ? (
-        content
-      ) : (
-        <ScrollView overScrollMode="never" persistentScrollbar>
-          {content}
-        </ScrollView>
-      )}
+      <PanelHeader hasProfileChips={!hasFooter} />
+      {children}
+      {hasFooter && <ProfileChips />}
     </View>
   );
 }

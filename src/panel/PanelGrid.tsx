@@ -11,6 +11,7 @@ import type {TilePlacement} from '../domain/layout';
 import {countPages, sortByReadingOrder} from '../domain/packTiles';
 import {PageDots} from './PageDots';
 import {getSpanSize} from './panelMetrics';
+import {PanelScrollView} from './PanelScrollView';
 import {usePanelStyle} from './PanelStyleContext';
 import {PlacedTile} from './PlacedTile';
 
@@ -29,6 +30,8 @@ export interface PanelGridProps {
   pageCount?: number;
   /** Shows every row and the page dots, so that moving a tile never changes the height. */
   hasFixedHeight?: boolean;
+  /** The rows scroll vertically when the panel is too low for them; the page dots stay. */
+  isScrollable?: boolean;
   /** Drawn on the strip, behind the tiles. */
   children?: ReactNode;
 }
@@ -48,6 +51,7 @@ export function PanelGrid({
   renderTile = renderPlacedTile,
   pageCount: requestedPageCount,
   hasFixedHeight = false,
+  isScrollable = false,
   children,
 }: PanelGridProps) {
   const {metrics} = usePanelStyle();
@@ -86,29 +90,32 @@ export function PanelGrid({
     }
   }
 
+  const pager = (
+    <ScrollView
+      ref={pagerRef}
+      horizontal
+      pagingEnabled
+      scrollEnabled={onPageChange !== undefined && pageCount > 1}
+      showsHorizontalScrollIndicator={false}
+      overScrollMode="never"
+      scrollEventThrottle={32}
+      onScroll={handleScroll}
+      onScrollBeginDrag={() => (targetPageIndex.current = null)}
+      // A page can be scrolled to only once it is laid out, and a new width moves its offset.
+      onContentSizeChange={() =>
+        pagerRef.current?.scrollTo({x: pageIndex * width, animated: false})
+      }
+      style={styles.pager}
+    >
+      <View style={[styles.strip, {width: width * pageCount, height}]}>
+        {children}
+        {tileElements}
+      </View>
+    </ScrollView>
+  );
   return (
     <>
-      <ScrollView
-        ref={pagerRef}
-        horizontal
-        pagingEnabled
-        scrollEnabled={onPageChange !== undefined && pageCount > 1}
-        showsHorizontalScrollIndicator={false}
-        overScrollMode="never"
-        scrollEventThrottle={32}
-        onScroll={handleScroll}
-        onScrollBeginDrag={() => (targetPageIndex.current = null)}
-        // A page can be scrolled to only once it is laid out, and a new width moves its offset.
-        onContentSizeChange={() =>
-          pagerRef.current?.scrollTo({x: pageIndex * width, animated: false})
-        }
-        style={styles.pager}
-      >
-        <View style={[styles.strip, {width: width * pageCount, height}]}>
-          {children}
-          {tileElements}
-        </View>
-      </ScrollView>
+      {isScrollable ? <PanelScrollView>{pager}</PanelScrollView> : pager}
       {(hasFixedHeight || pageCount > 1) && (
         <PageDots pageIndex={pageIndex} pageCount={pageCount} />
       )}

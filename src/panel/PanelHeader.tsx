@@ -6,9 +6,15 @@ import {openApp} from '../services/leavePanel';
 import {usePanelStyle} from './PanelStyleContext';
 import {PanelIconButton} from './parts/PanelIconButton';
 import {PanelText} from './parts/PanelText';
+import {CHIP_TARGET_OVERHANG} from './ProfileChip';
+import {ProfileChips} from './ProfileChips';
 import {usePanelActions} from './usePanelActions';
 
-export const PanelHeader = memo(function Header() {
+export const PanelHeader = memo(function Header({
+  hasProfileChips = false,
+}: {
+  hasProfileChips?: boolean;
+}) {
   const runtime = useRuntime();
   const {report} = usePanelActions();
   const {metrics} = usePanelStyle();
@@ -18,7 +24,7 @@ export const PanelHeader = memo(function Header() {
   }));
   return (
     <View style={[styles.header, {paddingLeft: metrics.padding + 6}]}>
-      <View accessible style={styles.clock}>
+      <View accessible style={[styles.clock, !hasProfileChips && styles.fill]}>
         <PanelText variant="display" isTabular style={styles.time}>
           {time}
         </PanelText>
@@ -26,6 +32,11 @@ export const PanelHeader = memo(function Header() {
           {date}
         </PanelText>
       </View>
+      {hasProfileChips && (
+        <View style={styles.chips}>
+          <ProfileChips />
+        </View>
+      )}
       <PanelIconButton
         icon="edit-2"
         label="Edit layout"
@@ -42,7 +53,9 @@ export const PanelHeader = memo(function Header() {
 
 const styles = StyleSheet.create({
   header: {zIndex: 1, flexDirection: 'row', alignItems: 'center', padding: 6, paddingBottom: 2},
-  clock: {flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 8},
+  fill: {flex: 1},
+  chips: {flex: 1, marginLeft: 10, paddingBottom: CHIP_TARGET_OVERHANG},
+  clock: {flexDirection: 'row', alignItems: 'baseline', gap: 8},
   time: {letterSpacing: -0.8},
   date: {flexShrink: 1},
 });

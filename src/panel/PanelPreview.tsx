@@ -2,10 +2,10 @@ import {type ReactNode, useMemo} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useDevice} from '../device/DeviceContext';
 import type {TilePlacement} from '../domain/layout';
-import {packTiles} from '../domain/packTiles';
 import type {Theme} from '../domain/theme';
 import {getPreviewBackdrop} from '../domain/themes/getPreviewBackdrop';
 import {useData} from '../services/hooks';
+import {arrangeTiles} from './arrangeTiles';
 import {EmptyPanel} from './EmptyPanel';
 import {Panel} from './Panel';
 import {PanelGrid} from './PanelGrid';
@@ -29,7 +29,7 @@ interface PanelPreviewProps {
 
 function FirstPage({theme}: {theme: Theme}) {
   const layout = useData(data => data.layout);
-  const tiles = useMemo(() => packTiles(layout.tiles, layout), [layout]);
+  const tiles = useMemo(() => arrangeTiles(layout.tiles, layout), [layout]);
   const hasWindowBlur = useHasWindowBlur(theme);
 
   function renderFirstPageTile(tile: TilePlacement) {

@@ -14,6 +14,10 @@ import {usePanelActions} from './usePanelActions';
 /** The panel width, per unit of text scale, at which the four built-in chips fit with icons. */
 const MIN_WIDTH_FOR_ICONS = 296;
 
+const PILL_HEIGHT = 36;
+/** How far the target reaches above and below the pill. */
+export const CHIP_TARGET_OVERHANG = (MIN_TOUCH_SIZE - PILL_HEIGHT) / 2;
+
 interface ProfileChipProps {
   profile: Profile;
   isActive: boolean;
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pill: {
-    height: 36,
+    height: PILL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,12 +5,12 @@ import {listProfiles} from '../domain/profile';
 import {useData} from '../services/hooks';
 import {usePanelStyle} from './PanelStyleContext';
 import {useIsPreview} from './panelUiStore';
-import {ProfileChip} from './ProfileChip';
+import {CHIP_TARGET_OVERHANG, ProfileChip} from './ProfileChip';
 
 /** A preview cannot scroll, so it draws no more chips than could show. */
 const MAX_PREVIEW_CHIP_COUNT = 6;
 
-/** The four built-in profiles fill the panel's width. With more profiles the row scrolls. */
+/** The four built-in profiles fill the row. With more profiles the row scrolls. */
 export const ProfileChips = memo(function Chips() {
   const {metrics} = usePanelStyle();
   const isPreview = useIsPreview();
@@ -30,11 +30,12 @@ export const ProfileChips = memo(function Chips() {
       overScrollMode="never"
       onLayout={onViewportLayout}
       style={styles.scrollView}
+      contentContainerStyle={styles.content}
     >
       <View
         role="group"
         aria-label="Profiles"
-        style={[styles.row, {minWidth: metrics.width, paddingHorizontal: metrics.padding}]}
+        style={[styles.row, {paddingHorizontal: metrics.padding}]}
       >
         {shownProfiles.map(profile => (
           <ProfileChip
@@ -51,7 +52,8 @@ export const ProfileChips = memo(function Chips() {
 });
 
 const styles = StyleSheet.create({
-  // The chips' touch targets are taller than their pills; the margin keeps the visible padding even.
-  scrollView: {flexGrow: 0, marginBottom: -6},
-  row: {flexDirection: 'row', gap: 6},
+  // The margin keeps the visible padding below the pills even.
+  scrollView: {flexGrow: 0, flexShrink: 0, marginBottom: -CHIP_TARGET_OVERHANG},
+  content: {flexGrow: 1},
+  row: {flexGrow: 1, flexDirection: 'row', gap: 6},
 });

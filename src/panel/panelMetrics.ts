@@ -1,7 +1,8 @@
 import type {Grid, TilePlacement} from '../domain/layout';
 import {getPageIndex} from '../domain/packTiles';
 
-const MAX_PANEL_WIDTH = 440;
+/** In portrait. A sheet keeps to it in landscape too. */
+export const MAX_PANEL_WIDTH = 440;
 
 /** The window's `justifyContent` for each panel position. */
 export const JUSTIFICATIONS = {top: 'flex-start', center: 'center', bottom: 'flex-end'} as const;
@@ -67,7 +68,7 @@ export function getSpanSize({w, h}: Pick<TilePlacement, 'w' | 'h'>, metrics: Pan
   return {width: w * (cellWidth + gap) - gap, height: h * (rowHeight + gap) - gap};
 }
 
-/** The width of a 2×1 or 2×2 tile. */
+/** The width of two columns: the least that a 2×1 or 2×2 tile has. */
 export function getCardWidth(metrics: PanelMetrics): number {
   return getSpanSize({w: 2, h: 1}, metrics).width;
 }

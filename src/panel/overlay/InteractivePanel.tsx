@@ -43,8 +43,10 @@ export function InteractivePanel({maxHeight}: {maxHeight: number}) {
     <PanelUiContext value={uiStore}>
       <View>
         <CountdownSwitch>
-          <View style={styles.layers}>
-            <View aria-hidden={sheet !== null}>{panel}</View>
+          <View style={styles.row}>
+            <View aria-hidden={sheet !== null} style={styles.row}>
+              {panel}
+            </View>
             {sheet !== null && <SheetLayer maxHeight={maxHeight}>{sheet}</SheetLayer>}
           </View>
         </CountdownSwitch>
@@ -55,4 +57,5 @@ export function InteractivePanel({maxHeight}: {maxHeight: number}) {
   );
 }
 
-const styles = StyleSheet.create({layers: {flexDirection: 'row'}});
+// In a row, the panel and the sheet's layer both stretch to the height of the taller one.
+const styles = StyleSheet.create({row: {flexDirection: 'row'}});

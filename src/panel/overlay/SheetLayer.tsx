@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Animated, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {MAX_PANEL_WIDTH} from '../panelMetrics';
 import {usePanelStyle} from '../PanelStyleContext';
 import {getOutlineStyle} from '../parts/surfaceStyles';
 import {usePanelActions} from '../usePanelActions';
@@ -18,6 +19,7 @@ export function SheetLayer({children, maxHeight}: {children: ReactNode; maxHeigh
       </Animated.View>
       <Animated.View
         style={[
+          styles.sheet,
           {maxHeight, borderRadius, backgroundColor: palette.sheet},
           getOutlineStyle(palette.panelBorder ?? palette.track),
           entrance,
@@ -31,5 +33,6 @@ export function SheetLayer({children, maxHeight}: {children: ReactNode; maxHeigh
 
 const styles = StyleSheet.create({
   layer: {justifyContent: 'flex-end', overflow: 'hidden'},
+  sheet: {width: '100%', maxWidth: MAX_PANEL_WIDTH, alignSelf: 'center'},
   scrim: {...StyleSheet.absoluteFill, backgroundColor: 'rgba(0, 0, 0, 0.45)'},
 });

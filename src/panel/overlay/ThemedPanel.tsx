@@ -1,11 +1,13 @@
 import {useEffect} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {useActiveTheme} from '../../services/activeTheme';
 import {useData, useRuntime} from '../../services/hooks';
 import {ignoreFailure} from '../../services/ignoreFailure';
-import {getPanelMargin, getPanelWidth} from '../panelMetrics';
+import {getPanelMargin} from '../panelMetrics';
 import {PanelStyleProvider} from '../PanelStyleContext';
 import {useHasWindowBlur} from '../useHasWindowBlur';
+import {fitPanel} from './fitPanel';
 import {InteractivePanel} from './InteractivePanel';
 import {PanelWindow} from './PanelWindow';
 
@@ -20,6 +22,7 @@ export function ThemedPanel({width, height}: {width: number; height: number}) {
   const hasWindowBlur = useHasWindowBlur(theme);
   const insets = useSafeAreaInsets();
   const usableWidth = width - insets.left - insets.right;
+  const fit = fitPanel(usableWidth, useIsShortWindow(), grid);
   const margin = getPanelMargin(usableWidth);
   const margins = {...insets, top: insets.top + margin, bottom: insets.bottom + margin};
 
@@ -30,8 +33,8 @@ export function ThemedPanel({width, height}: {width: number; height: number}) {
   return (
     <PanelStyleProvider
       theme={theme}
-      grid={grid}
-      width={getPanelWidth(usableWidth)}
+      grid={fit.grid}
+      width={fit.width}
       hasWindowBlur={hasWindowBlur}
     >
       <PanelWindow margins={margins}>
