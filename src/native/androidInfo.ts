@@ -1,6 +1,6 @@
 import type {DeviceInfo} from '../device/Device';
-import NativeDeviceInfo from './specs/NativeDeviceInfo';
+import NativeBuildInfo from './specs/NativeBuildInfo';
 
 export function getAndroidInfo(): DeviceInfo {
-  return NativeDeviceInfo.getInfo();
+  return NativeBuildInfo.getInfo();
 }

@@ -3,7 +3,8 @@ import {findMissingResources} from './findMissingResources';
 import {findModuleMismatches} from './findModuleMismatches';
 import {findNameMismatches} from './findNameMismatches';
 import {findPermissionMismatches, mergePermissions} from './findPermissionMismatches';
-import {MANIFEST_PATH, PERMISSION_LIST_PATH, readProject} from './readProject';
+import {findSpecNameCollisions} from './findSpecNameCollisions';
+import {MANIFEST_PATH, PERMISSION_LIST_PATH, readProject, SPEC_DIRECTORY} from './readProject';
 
 const project = readProject();
 
@@ -48,6 +49,20 @@ describe('TurboModules', () => {
     ['OverlayModule is not registered', 'SidelightPackage.kt', '::OverlayModule', '::TorchModule'],
   ])('detects: %s', (expectedProblem, ...edit) => {
     expect(findModuleMismatches(editProject(...edit))).toContain(expectedProblem);
+  });
+});
+
+describe('spec file names', () => {
+  test('none is also the name of a spec in React Native or a library', () => {
+    expect(findSpecNameCollisions(project)).toEqual([]);
+  });
+
+  test('detects: NativeDeviceInfo is also a spec of react-native', () => {
+    const editedProject = {...project, [`${SPEC_DIRECTORY}/NativeDeviceInfo.ts`]: ''};
+
+    expect(findSpecNameCollisions(editedProject)).toEqual([
+      'NativeDeviceInfo is also a spec of react-native',
+    ]);
   });
 });
 

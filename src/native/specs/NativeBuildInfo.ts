@@ -11,4 +11,4 @@ export interface Spec extends TurboModule {
   getInfo(): DeviceInfo;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('SidelightDeviceInfo');
+export default TurboModuleRegistry.getEnforcing<Spec>('SidelightBuildInfo');
