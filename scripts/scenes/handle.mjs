@@ -1,7 +1,11 @@
+import {pressBack} from '../../test/e2e/support/actions.mjs';
+
 const pressControl = (page, role, name) => page.getByRole(role, {name}).click();
 const openSettings = page => pressControl(page, 'button', /^Handle,/);
 const scrollToGames = page =>
   page.getByRole('button', {name: /^Choose games/}).evaluate(row => row.scrollIntoView());
+const scrollToCornerSwipe = page =>
+  page.getByRole('switch', {name: /^Corner swipe/}).evaluate(row => row.scrollIntoView());
 
 async function pickGames(page) {
   await openSettings(page);
@@ -30,7 +34,7 @@ export const scenes = [
     scenario: 'ready',
     async run(page) {
       await pickGames(page);
-      await pressControl(page, 'button', 'Done');
+      await pressBack(page);
       await page.evaluate(() => window.sidelight.phone.apps.uninstall('com.example.kartrally'));
       await scrollToGames(page);
     },
@@ -40,13 +44,45 @@ export const scenes = [
     scenario: 'ready',
     async run(page) {
       await pickGames(page);
-      await pressControl(page, 'button', 'Done');
+      await pressBack(page);
       await pressControl(page, 'switch', /^Corner swipe/);
       await page.evaluate(() => {
         window.sidelight.phone.permissions.revoke('accessibility');
         window.sidelight.phone.permissions.revoke('usageAccess');
       });
-      await page.getByText('Corner swipe is paused').evaluate(title => title.scrollIntoView());
+      await scrollToCornerSwipe(page);
+    },
+  },
+  {
+    name: 'corner-blocked',
+    scenario: 'ready',
+    async run(page) {
+      await page.evaluate(() => window.sidelight.phone.systemActions.setBlockedByPolicy(true));
+      await openSettings(page);
+      await scrollToCornerSwipe(page);
+    },
+  },
+  {
+    name: 'corner-disconnected',
+    scenario: 'ready',
+    async run(page) {
+      await openSettings(page);
+      await pressControl(page, 'switch', /^Corner swipe/);
+      await page.evaluate(() => window.sidelight.phone.systemActions.setConnected(false));
+      await scrollToCornerSwipe(page);
+    },
+  },
+  {
+    name: 'detection-failed',
+    scenario: 'ready',
+    async run(page) {
+      await page.evaluate(() => {
+        const {phone, runtime} = window.sidelight;
+        phone.faults.inject('foregroundApp', 'getState', 'unavailable');
+        runtime.mirrors.foregroundApp.refresh();
+      });
+      await openSettings(page);
+      await scrollToGames(page);
     },
   },
   {

@@ -236,7 +236,7 @@ describe('Hide in games', () => {
 
     await runAndSettle(() => phone.apps.uninstall(GAME));
 
-    expect(screen.getByLabelText(`${GAME}, Not installed`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Uninstalled app, ${GAME}`)).toBeOnTheScreen();
   });
 
   test('removes a game with Undo', async () => {

@@ -23,7 +23,7 @@ const SIZE_OPTIONS = HANDLE_SIZES.map(value => ({
 const SLIDERS = [
   {field: 'positionPct', title: 'Vertical position', unit: '%', min: 0, max: 100},
   {field: 'opacityPct', title: 'Opacity', unit: '%', min: MIN_HANDLE_OPACITY_PCT, max: 100},
-  {field: 'edgeInsetDp', title: 'Distance from edge', unit: ' dp', min: 0, max: MAX_EDGE_INSET_DP},
+  {field: 'edgeInsetDp', title: 'Distance from edge', min: 0, max: MAX_EDGE_INSET_DP},
 ] as const;
 
 export function AppearanceSection({config, preview, save}: HandleEditor) {

@@ -5,6 +5,7 @@ import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {useSnackbar} from '../../components/useSnackbar';
 import {getDetectionStatus, setHiddenInApp} from '../../services/handle/gameHiding';
 import {useData, useDeviceState, useRuntime} from '../../services/hooks';
@@ -19,6 +20,7 @@ export const GamesSection = memo(function Games() {
   const requestPermission = useRequestPermission();
   const runSave = useSaveAction();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
   const showSnackbar = useSnackbar();
   const packageNames = useData(({handle}) => handle.hiddenInPackages);
   const status = useDeviceState(getDetectionStatus);
@@ -76,7 +78,7 @@ export const GamesSection = memo(function Games() {
         <Row
           icon="gamepad"
           title="Choose games"
-          subtitle="The handle stays away while you play"
+          subtitle="No handle while you play"
           hasChevron
           isDisabled={status === 'unsupported' || status === 'failed'}
           onPress={async () => setIsPickerOpen(await requestPermission('usageAccess'))}
@@ -87,9 +89,10 @@ export const GamesSection = memo(function Games() {
         title="Hide the handle in"
         isFullHeight
         onClose={closePicker}
-        // In landscape, a footer above the keyboard would cover the search field.
+        // Each choice is saved at once, so the footer gives way where the list needs its height.
         footer={
-          !isKeyboardVisible && <Button title="Done" variant="filled" onPress={closePicker} />
+          !isKeyboardVisible &&
+          !isShortWindow && <Button title="Done" variant="filled" onPress={closePicker} />
         }
       >
         <AppPicker

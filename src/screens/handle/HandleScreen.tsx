@@ -1,6 +1,7 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Deferred} from '../../components/Deferred';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import {useSnackbar} from '../../components/useSnackbar';
 import {DEFAULT_HANDLE_CONFIG} from '../../domain/handle';
 import {getHandleSettings} from '../../services/handle/getHandleSettings';
@@ -16,6 +17,7 @@ import {PanelOffNotice} from './PanelOffNotice';
 import {useHandleEditor} from './useHandleEditor';
 
 const PORTRAIT_PREVIEW_RATIO = 0.31;
+const LARGE_TEXT_PREVIEW_RATIO = 0.22;
 const LANDSCAPE_PREVIEW_RATIO = 0.66;
 const MAX_PREVIEW_HEIGHT = 400;
 
@@ -24,7 +26,8 @@ export function HandleScreen() {
   const showSnackbar = useSnackbar();
   const editor = useHandleEditor();
   const isLandscape = useIsLandscape();
-  const previewHeight = height * (isLandscape ? LANDSCAPE_PREVIEW_RATIO : PORTRAIT_PREVIEW_RATIO);
+  const portraitRatio = useHasLargeText() ? LARGE_TEXT_PREVIEW_RATIO : PORTRAIT_PREVIEW_RATIO;
+  const previewHeight = height * (isLandscape ? LANDSCAPE_PREVIEW_RATIO : portraitRatio);
 
   function resetHandle() {
     const previousSettings = getHandleSettings(editor.config);

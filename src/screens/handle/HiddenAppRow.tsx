@@ -8,7 +8,9 @@ import {useColors} from '../../theme/ColorsContext';
 import {RADIUS} from '../../theme/dimensions';
 import {AppIcon} from '../appPicker/AppIcon';
 
-const ICON_SIZE = 32;
+const ICON_SIZE = 28;
+/** The size of a row's own icon, with which the titles of these rows line up. */
+const ROW_ICON_SIZE = 20;
 
 interface HiddenAppRowProps {
   packageName: string;
@@ -28,17 +30,19 @@ export const HiddenAppRow = memo(function HiddenApp({
 
   return (
     <Row
-      title={label}
-      subtitle={app === null ? 'Not installed' : undefined}
+      title={app === null ? 'Uninstalled app' : label}
+      subtitle={app === null ? packageName : undefined}
       isDisabled={isDisabled}
       leading={
-        app ? (
-          <AppIcon uri={app.iconUri} size={ICON_SIZE} />
-        ) : (
-          <View style={[styles.missingIcon, {backgroundColor: colors.fill}]}>
-            <Icon name="package" size={16} color={colors.textSecondary} />
-          </View>
-        )
+        <View style={styles.leading}>
+          {app ? (
+            <AppIcon uri={app.iconUri} size={ICON_SIZE} />
+          ) : (
+            <View style={[styles.missingIcon, {backgroundColor: colors.fill}]}>
+              <Icon name="package" size={16} color={colors.textSecondary} />
+            </View>
+          )}
+        </View>
       }
       trailing={
         <IconButton
@@ -53,6 +57,7 @@ export const HiddenAppRow = memo(function HiddenApp({
 });
 
 const styles = StyleSheet.create({
+  leading: {width: ROW_ICON_SIZE, alignItems: 'center'},
   missingIcon: {
     width: ICON_SIZE,
     height: ICON_SIZE,

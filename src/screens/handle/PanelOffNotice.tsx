@@ -13,7 +13,7 @@ export function PanelOffNotice() {
     <RowGroup>
       <Row
         title={status === 'off' ? 'The panel is off' : "The panel isn't running"}
-        subtitle="Turn it on to see the real handle"
+        subtitle="Turn it on to try the handle"
         trailing={<Button title="Turn on" variant="filled" isCompact onPress={turnOn} />}
       />
     </RowGroup>
