@@ -50,6 +50,17 @@ export const scenes = [
     await getEditorTile(page, 'Music').click();
     await pressButton(page, 'Remove Music');
   }),
+  createScene('long-name', async page => {
+    await pressButton(page, 'Next page');
+    await waitForAnimations(page);
+    await getEditorTile(page, 'Notification volume').click();
+    await pressButton(page, 'Remove Notification volume');
+  }),
+  createScene('save-failed', async page => {
+    await page.getByRole('radio', {name: '5 columns'}).click();
+    await page.evaluate(() => window.sidelight.phone.keyValueStore.throwAfterWrites(0));
+    await pressButton(page, 'Save');
+  }),
   createScene('list', async page => {
     await pressButton(page, 'Show as list');
     await getEditorTile(page, 'Music').click();

@@ -32,7 +32,7 @@ test('another tile can be added while the last one is still selected', async () 
 test('a search finds both tiles and apps', async () => {
   await openGallery({setUp: phone => phone.apps.install({label: 'Battery Guru'})});
 
-  await search('Search tiles and apps', ' BATT');
+  await search('Search tiles', ' BATT');
 
   expect(listNames(screen.getAllByRole('button', {name: /^Add /}))).toEqual([
     'Add Battery',
@@ -43,7 +43,7 @@ test('a search finds both tiles and apps', async () => {
 test('a search without a match says so', async () => {
   await openGallery();
 
-  await search('Search tiles and apps', 'zzz');
+  await search('Search tiles', 'zzz');
 
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
 });

@@ -23,7 +23,11 @@ interface GallerySectionProps extends TileSection {
 /** The section's real tiles on a piece of the user's panel. */
 export function GallerySection({title, tiles, editor, onPressTile}: GallerySectionProps) {
   const {theme, palette, metrics} = usePanelStyle();
-  const packedTiles = packTiles(tiles, metrics);
+  // Tall tiles come last, where they leave no hole beside the short ones.
+  const packedTiles = packTiles(
+    [...tiles].sort((first, second) => first.h - second.h),
+    metrics,
+  );
   const rowCount = Math.max(...packedTiles.map(tile => tile.row + tile.h));
 
   function renderTile(tile: TilePlacement) {
@@ -67,8 +71,8 @@ const styles = StyleSheet.create({
   tile: {position: 'absolute'},
   mark: {
     position: 'absolute',
-    top: -4,
-    right: -2,
+    top: -6,
+    right: -4,
     width: 20,
     height: 20,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {BottomFade} from '../../../components/BottomFade';
 import {EmptyState} from '../../../components/EmptyState';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
@@ -35,7 +36,7 @@ export function TileGallery({editor, onPressTile, onShowAllApps}: TileGalleryPro
   return (
     <>
       <View style={styles.search}>
-        <SearchField label="Search tiles and apps" value={query} onChangeText={setQuery} />
+        <SearchField label="Search tiles" value={query} onChangeText={setQuery} />
       </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -72,6 +73,7 @@ export function TileGallery({editor, onPressTile, onShowAllApps}: TileGalleryPro
           />
         )}
       </ScrollView>
+      <BottomFade />
     </>
   );
 }
