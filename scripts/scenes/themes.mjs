@@ -4,6 +4,8 @@ const pressButton = (page, name) => page.getByRole('button', {name, exact: true}
 const selectOption = (page, name) => page.getByRole('radio', {name, exact: true}).click();
 const pressMatch = (page, pattern) => page.getByRole('button', {name: pattern}).click();
 
+const LONGEST_NAME = 'Wonderful Warm Morning Meadows';
+
 const openGallery = page => page.getByRole('tab', {name: 'Themes'}).click();
 
 async function openFilter(page, filterName) {
@@ -23,10 +25,10 @@ async function openColorPicker(page, title) {
   await pressMatch(page, new RegExp(`^${title}`));
 }
 
-async function saveNightBlue(page) {
+async function saveTheme(page, name) {
   await openEditor(page, 'Glass', 'Lagoon');
   await pressButton(page, 'Save as my theme');
-  await page.getByLabel('Theme name').fill('Night Blue');
+  await page.getByLabel('Theme name').fill(name);
   await pressButton(page, 'Save');
 }
 
@@ -83,8 +85,26 @@ export const scenes = [
     page => openColorPicker(page, 'Text color'),
     page => page.getByLabel('Text color').fill('#35509A'),
   ),
+  createScene(
+    'picker-invalid',
+    page => openColorPicker(page, 'Accent color'),
+    page => page.getByLabel('Accent color').fill('teal?'),
+    page => page.getByLabel('Accent color').blur(),
+  ),
+  createScene(
+    'name-invalid',
+    openEditor,
+    page => pressButton(page, 'Save as my theme'),
+    page => page.getByLabel('Theme name').fill(`${LONGEST_NAME} in May`),
+    page => pressButton(page, 'Save'),
+  ),
+  createScene('saved-long-name', page => saveTheme(page, LONGEST_NAME)),
   createScene('name', openEditor, page => pressButton(page, 'Save as my theme')),
-  createScene('menu', saveNightBlue, page => pressButton(page, 'More options')),
+  createScene(
+    'menu',
+    page => saveTheme(page, 'Night Blue'),
+    page => pressButton(page, 'More options'),
+  ),
   createScene('share', openEditor, page => pressButton(page, 'Share')),
   createScene('import', openImport),
   createScene(
@@ -93,5 +113,11 @@ export const scenes = [
     page => page.getByLabel('Theme code').fill('hello'),
     page => pressButton(page, 'Preview'),
   ),
-  createScene('import-camera', openImport, page => selectOption(page, 'Scan with camera')),
+  createScene('import-camera', openImport, page => selectOption(page, 'Use camera')),
+  createScene(
+    'import-no-camera',
+    page => page.evaluate(() => window.sidelight.phone.qrCodes.setHasCamera(false)),
+    openImport,
+    page => selectOption(page, 'Use camera'),
+  ),
 ];

@@ -137,7 +137,7 @@ describe('import by paste', () => {
 describe('import by camera', () => {
   async function renderCamera() {
     const session = await renderImport({isReady: true});
-    await selectOption('Scan with camera');
+    await selectOption('Use camera');
     return session;
   }
 

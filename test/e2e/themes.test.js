@@ -1,6 +1,7 @@
 import jsQR from 'jsqr';
 import {dragPointer, getCenter, waitForAnimations, waitUntil} from './support/actions.mjs';
 import {VIEWPORTS} from './support/browser.mjs';
+import {findControlDefects} from './support/controls.mjs';
 import {setUpPhones} from './support/setUpPhones.mjs';
 
 const openPhone = setUpPhones();
@@ -114,3 +115,20 @@ test.each(Object.keys(VIEWPORTS))(
     expect(y + height).toBeLessThan(viewport.height);
   },
 );
+
+test('the color picker has 48 dp targets on a small phone', async () => {
+  const page = await openFrostEditor({viewport: VIEWPORTS.small});
+
+  await openAccentPicker(page);
+
+  expect(await findControlDefects(page)).toEqual([]);
+});
+
+test('the Blur slider is in view without scrolling in landscape', async () => {
+  const page = await openFrostEditor({viewport: VIEWPORTS.landscape});
+
+  const slider = await getCenter(page.getByRole('slider', {name: 'Blur'}));
+
+  const preview = await getPreview(page).boundingBox();
+  expect(slider.y).toBeLessThan(preview.y + preview.height);
+});

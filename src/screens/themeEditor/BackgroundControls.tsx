@@ -2,12 +2,14 @@ import {Image, StyleSheet, View} from 'react-native';
 import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {SliderRow} from '../../components/SliderRow';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import {BACKGROUND_TYPES, MAX_BLUR, type BackgroundType} from '../../domain/theme';
 import {convertBackground} from '../../domain/themes/themeEdits';
 import {useRuntime} from '../../services/hooks';
 import {pickImageBackground} from '../../services/themes/themeImages';
 import {RADIUS, SPACING} from '../../theme/dimensions';
 import {useDeviceAction} from '../shared/useDeviceAction';
+import {useHasTwoColumns} from '../shared/useHasTwoColumns';
 import {ChoiceChips} from '../themes/ChoiceChips';
 import type {ColorKey} from './colorField';
 import {ColorRow} from './ColorRow';
@@ -29,6 +31,9 @@ export function BackgroundControls({draft, onPickColor}: BackgroundControlsProps
   const {theme, edit} = draft;
   const runtime = useRuntime();
   const runDeviceAction = useDeviceAction();
+  const hasLargeText = useHasLargeText();
+  // In landscape a row of its own would put Blur out of view.
+  const hasSlidersInOneRow = useHasTwoColumns() && !hasLargeText;
 
   function pickImage() {
     runDeviceAction(
@@ -50,6 +55,26 @@ export function BackgroundControls({draft, onPickColor}: BackgroundControlsProps
       edit(convertBackground(theme, bgType));
     }
   }
+
+  const transparencySlider = (
+    <SliderRow
+      title="Transparency"
+      unit="%"
+      value={theme.transparency}
+      min={0}
+      max={100}
+      onChange={transparency => edit({transparency})}
+    />
+  );
+  const blurSlider = (
+    <SliderRow
+      title="Blur"
+      value={theme.blur}
+      min={0}
+      max={MAX_BLUR}
+      onChange={blur => edit({blur})}
+    />
+  );
 
   return (
     <RowGroup>
@@ -76,26 +101,23 @@ export function BackgroundControls({draft, onPickColor}: BackgroundControlsProps
           onPress={pickImage}
         />
       )}
-      <SliderRow
-        title="Transparency"
-        unit="%"
-        value={theme.transparency}
-        min={0}
-        max={100}
-        onChange={transparency => edit({transparency})}
-      />
-      <SliderRow
-        title="Blur"
-        value={theme.blur}
-        min={0}
-        max={MAX_BLUR}
-        onChange={blur => edit({blur})}
-      />
+      {hasSlidersInOneRow ? (
+        <View style={styles.sliders}>
+          <View style={styles.wideSlider}>{transparencySlider}</View>
+          <View style={styles.narrowSlider}>{blurSlider}</View>
+        </View>
+      ) : (
+        transparencySlider
+      )}
+      {!hasSlidersInOneRow && blurSlider}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
   types: {paddingVertical: SPACING.xs},
+  sliders: {flexDirection: 'row'},
+  wideSlider: {flex: 3},
+  narrowSlider: {flex: 2},
   image: {width: 34, height: 34, borderRadius: RADIUS.sm},
 });

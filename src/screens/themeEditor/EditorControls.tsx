@@ -40,7 +40,7 @@ export function EditorControls({draft, pickerField, onPickColor}: EditorControls
   return (
     <>
       <SegmentedControl<Tab> label="Theme settings" options={TABS} value={tab} onChange={setTab} />
-      <ScrollView key={tab} style={styles.scrollView}>
+      <ScrollView key={tab} persistentScrollbar style={styles.scrollView}>
         {tab === 'background' && <BackgroundControls draft={draft} onPickColor={onPickColor} />}
         {tab === 'shape' && <ShapeControls draft={draft} />}
         {tab === 'colors' && <ColorControls draft={draft} onPickColor={onPickColor} />}

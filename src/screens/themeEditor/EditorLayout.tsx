@@ -19,7 +19,7 @@ export function EditorLayout({
 }: EditorLayoutProps) {
   return (
     <View style={[styles.layout, hasTwoColumns ? styles.landscape : CONTENT_COLUMN]}>
-      <View style={[styles.preview, hasTwoColumns && styles.landscapePreview]}>{preview}</View>
+      <View style={styles.preview}>{preview}</View>
       <View
         style={[
           hasTwoColumns ? styles.landscapeControls : styles.portraitControls,
@@ -37,9 +37,8 @@ const CONTROLS_HEIGHT = 330;
 
 const styles = StyleSheet.create({
   layout: {flex: 1, gap: SPACING.md, paddingHorizontal: GUTTER},
-  landscape: {flexDirection: 'row'},
+  landscape: {flexDirection: 'row', paddingBottom: SPACING.xs},
   preview: {flex: 1, gap: SPACING.xs},
-  landscapePreview: {paddingBottom: SPACING.sm},
   portraitControls: {height: CONTROLS_HEIGHT, maxHeight: '57%'},
   landscapeControls: {width: '54%', maxWidth: 480},
   hidden: {display: 'none'},

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {ShareSheet} from './ShareSheet';
 import {ThemeNameForm} from './ThemeNameForm';
 import type {NamePurpose, ThemeCommands} from './useThemeCommands';
@@ -17,6 +18,7 @@ const FIXED_COLORS_HINT = "Your copy keeps these colors. It won't follow the wal
 
 export function EditorSheets({draft, commands}: {draft: ThemeDraft; commands: ThemeCommands}) {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const {theme} = draft;
   const {openSheet, showSheet, closeSheet, isSaved} = commands;
 
@@ -38,7 +40,7 @@ export function EditorSheets({draft, commands}: {draft: ThemeDraft; commands: Th
   }
   if (openSheet === 'menu') {
     return (
-      <Sheet key="menu" title={theme.name} onClose={closeSheet}>
+      <Sheet key="menu" title={theme.name} isTitleHidden={isShortWindow} onClose={closeSheet}>
         <RowGroup>
           {isSaved && <Row icon="edit-2" title="Rename" onPress={() => showSheet('rename')} />}
           {isSaved && <Row icon="copy" title="Save as a copy" onPress={() => showSheet('save')} />}

@@ -1,8 +1,10 @@
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 import * as v from 'valibot';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {TextField} from '../../components/TextField';
+import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {countCharacters, MAX_NAME_LENGTH, NameSchema} from '../../domain/name';
 
 /** Far above any valid name. It only keeps a huge paste from being segmented on each key. */
@@ -23,6 +25,7 @@ export function ThemeNameForm({
   onSubmit,
   onCancel,
 }: ThemeNameFormProps) {
+  const isShortWindow = useIsShortWindow();
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const result = v.safeParse(NameSchema, text);
@@ -31,6 +34,9 @@ export function ThemeNameForm({
     setHasSubmitted(true);
     if (result.success) {
       onSubmit(result.output);
+    } else if (isShortWindow) {
+      // The keyboard would cover the error.
+      Keyboard.dismiss();
     }
   }
 

@@ -14,8 +14,8 @@ export function CodeField({text, error, onChangeText}: CodeFieldProps) {
   return (
     <TextField
       label="Theme code"
-      placeholder="CC1.…"
-      hint="A whole message works too. You'll see the theme before it's saved."
+      placeholder="Starts with CC1"
+      hint="Paste the code or the whole message. You'll see the theme before it's saved."
       value={text}
       error={error}
       multiline

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useSnackbar} from '../../components/useSnackbar';
@@ -12,8 +12,8 @@ import {ImportFrame} from './ImportFrame';
 import {PasteButton} from './PasteButton';
 
 const SOURCES = [
-  {value: 'text', title: 'Paste a code'},
-  {value: 'camera', title: 'Scan with camera'},
+  {value: 'text', title: 'Enter code'},
+  {value: 'camera', title: 'Use camera'},
 ] as const;
 type Source = (typeof SOURCES)[number]['value'];
 
@@ -56,6 +56,8 @@ export function ThemeImportScreen({navigation}: ScreenProps<'ThemeImport'>) {
   }
 
   function submitText(submittedText: string) {
+    // On a small phone the keyboard would cover the error.
+    Keyboard.dismiss();
     setText(submittedText);
     setHasError(!tryOpenPreview(submittedText));
   }

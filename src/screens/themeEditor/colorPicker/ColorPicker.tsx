@@ -35,6 +35,7 @@ export function ColorPicker({title, color, onChange, onClose}: ColorPickerProps)
 
   return (
     <ScrollView
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       style={[styles.card, {backgroundColor: colors.surface}]}
       contentContainerStyle={styles.content}
@@ -56,6 +57,6 @@ export function ColorPicker({title, color, onChange, onClose}: ColorPickerProps)
 
 const styles = StyleSheet.create({
   card: {borderRadius: RADIUS.card, overflow: 'hidden'},
-  content: {flexGrow: 1, paddingBottom: SPACING.sm},
+  content: {flexGrow: 1, paddingBottom: SPACING.xs},
   field: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
 });

@@ -46,7 +46,7 @@ export function ShadeArea({color, onChange}: ShadeAreaProps) {
       onResponderGrant={handleGrant}
       onResponderMove={handleMove}
     >
-      <View style={StyleSheet.absoluteFill}>
+      <View style={styles.layers}>
         <View style={styles.shades}>
           <HorizontalGradient colors={['#FFFFFF', getPureHueColor(color.h)]} />
           <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -79,6 +79,8 @@ export function ShadeArea({color, onChange}: ShadeAreaProps) {
 }
 
 const styles = StyleSheet.create({
-  area: {flexGrow: 1, minHeight: 64, marginHorizontal: SPACING.lg, pointerEvents: 'box-only'},
+  area: {flexGrow: 1, minHeight: 56, marginHorizontal: SPACING.lg, pointerEvents: 'box-only'},
+  // Side by side, each axis is a full touch target however short the area is.
+  layers: {...StyleSheet.absoluteFill, flexDirection: 'row'},
   shades: {...StyleSheet.absoluteFill, borderRadius: RADIUS.md, overflow: 'hidden'},
 });
