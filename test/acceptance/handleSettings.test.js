@@ -188,7 +188,7 @@ describe('the corner swipe', () => {
     await openSettings({setUp: phone => phone.systemActions.setBlockedByPolicy(true)});
 
     expect(getCornerSwitch()).toBeDisabled();
-    expect(getCornerSwitch()).toHaveAccessibleName(/Advanced Protection/);
+    expect(screen.getByText(/while Advanced Protection is on/)).toBeOnTheScreen();
   });
 });
 

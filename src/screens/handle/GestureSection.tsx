@@ -41,13 +41,17 @@ export function GestureSection({config: {tapToOpen, cornerSwipe}, save}: HandleE
       <SwitchRow
         icon="corner-right-down"
         title="Corner swipe"
-        subtitle={
-          isBlocked ? "Can't be used while Advanced Protection is on" : 'Pull down at the top right'
-        }
+        subtitle="Pull down at the top right"
         isOn={cornerSwipe}
         isDisabled={isBlocked && !cornerSwipe}
         onChange={setCornerSwipe}
       />
+      {isBlocked && (
+        <Notice
+          title="Corner swipe is blocked"
+          message="It can't be used while Advanced Protection is on."
+        />
+      )}
       {cornerSwipe && isRevoked && !isBlocked && (
         <Notice title="Corner swipe is paused" message="It needs Accessibility, which is off.">
           <Button
