@@ -51,10 +51,8 @@ export const scenes = [
     await pressButton(page, 'Remove Music');
   }),
   createScene('long-name', async page => {
-    await pressButton(page, 'Next page');
-    await waitForAnimations(page);
-    await getEditorTile(page, 'Notification volume').click();
-    await pressButton(page, 'Remove Notification volume');
+    await getEditorTile(page, 'Do Not Disturb').click();
+    await pressButton(page, 'Remove Do Not Disturb');
   }),
   createScene('save-failed', async page => {
     await page.getByRole('radio', {name: '5 columns'}).click();

@@ -204,6 +204,16 @@ describe('leaving', () => {
     expect(runtime.dataStore.getState().layout).toEqual(SMALL_LAYOUT.data.layout);
   });
 
+  test("a selected tile by the system's Back clears the selection and stays", async () => {
+    const pressBack = installBackButton();
+    await openLayoutEditor(SMALL_LAYOUT);
+    await selectTile('Wi-Fi');
+
+    await pressBack();
+
+    expect(screen.getByRole('button', {name: 'Position & animation'})).toBeOnTheScreen();
+  });
+
   test("position and animation by the system's Back returns to the tiles", async () => {
     const pressBack = installBackButton();
     await openLayoutEditor(SMALL_LAYOUT);

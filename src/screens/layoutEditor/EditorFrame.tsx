@@ -68,11 +68,10 @@ export function EditorFrame({
     <View style={[styles.columns, {backgroundColor: colors.background}]}>
       <View style={[styles.sidebar, {flexBasis: insets.left + SIDEBAR_WIDTH}]}>
         <SafeAreaInsetsContext value={{...insets, right: 0}}>
-          <StackScreen title={TITLE} actions={actions}>
+          <StackScreen title={TITLE} actions={actions} footer={buttons}>
             <View style={styles.controls}>
               {topControls}
               {bottomControls}
-              <View style={styles.buttons}>{buttons}</View>
             </View>
           </StackScreen>
         </SafeAreaInsetsContext>
@@ -87,6 +86,5 @@ const styles = StyleSheet.create({
   column: {...CONTENT_COLUMN, flex: 1, gap: SPACING.sm, paddingHorizontal: GUTTER},
   columns: {flex: 1, flexDirection: 'row'},
   sidebar: {maxWidth: '57%'},
-  controls: {flexGrow: 1, gap: SPACING.sm},
-  buttons: {marginTop: 'auto'},
+  controls: {gap: SPACING.sm},
 });

@@ -1,6 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {IconButton} from '../../../components/IconButton';
 import {SegmentedControl} from '../../../components/SegmentedControl';
+import {useBackHandler} from '../../../components/useBackHandler';
 import {getTileSize, TILE_SIZES, type TilePlacement} from '../../../domain/layout';
 import {formatTileSize} from '../../../domain/layoutEditing/describeLayout';
 import {removeTile, resizeTile} from '../../../domain/layoutEditing/editLayout';
@@ -20,6 +22,8 @@ interface TileToolbarProps {
 export function TileToolbar({editor, tile, accessory, onAddTile}: TileToolbarProps) {
   const {layout} = editor;
   const name = editor.getTileName(tile);
+  const clearSelection = () => editor.selectTile(null);
+  useBackHandler(clearSelection, useIsFocused());
 
   return (
     <Toolbar
@@ -48,7 +52,7 @@ export function TileToolbar({editor, tile, accessory, onAddTile}: TileToolbarPro
             icon="check"
             label={`Done with ${name}`}
             variant="tonal"
-            onPress={() => editor.selectTile(null)}
+            onPress={clearSelection}
           />
           <IconButton icon="plus" label="Add tile" variant="tonal" onPress={onAddTile} />
         </>
