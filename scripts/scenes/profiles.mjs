@@ -83,6 +83,9 @@ const sceneSteps = {
     await press(page, /^Apply for a while/);
     await press(page, /^Gaming/);
     await page.getByText('Gaming applied').waitFor();
+    await page
+      .getByRole('button', {name: 'End now'})
+      .evaluate(button => button.scrollIntoView({block: 'center'}));
   },
   async result(page) {
     await revokeDndAccess(page);

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useColors} from '../theme/ColorsContext';
 import {SPACING} from '../theme/dimensions';
-import {TEXT_VARIANTS} from '../theme/typography';
 import {Card} from './Card';
-import {Icon} from './Icon';
+import {FirstLineIcon} from './FirstLineIcon';
 import {Text} from './Text';
 
 interface NoticeProps {
@@ -17,13 +16,10 @@ interface NoticeProps {
 /** A warning that stays on the screen until its cause is gone. */
 export function Notice({title, message, children}: NoticeProps) {
   const colors = useColors();
-  const titleLineHeight = TEXT_VARIANTS.row.lineHeight * useWindowDimensions().fontScale;
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.icon, {height: titleLineHeight}]}>
-        <Icon name="alert-triangle" color={colors.warningIcon} />
-      </View>
+      <FirstLineIcon name="alert-triangle" color={colors.warningIcon} />
       <View style={styles.body}>
         <View accessible role="alert" style={styles.texts}>
           <Text variant="row">{title}</Text>
@@ -37,7 +33,6 @@ export function Notice({title, message, children}: NoticeProps) {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', gap: 14},
-  icon: {justifyContent: 'center'},
   body: {flex: 1},
   texts: {gap: 2},
   actions: {

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
+import {FirstLineIcon} from '../../components/FirstLineIcon';
 import {Text} from '../../components/Text';
 import {useColors} from '../../theme/ColorsContext';
 import {SPACING} from '../../theme/dimensions';
@@ -10,7 +10,7 @@ export function PrivacyRow({icon, title, text}: PrivacyTopic) {
 
   return (
     <View accessible style={styles.row}>
-      <Icon name={icon} color={colors.textSecondary} />
+      <FirstLineIcon name={icon} color={colors.textSecondary} />
       <View style={styles.texts}>
         <Text variant="row">{title}</Text>
         <Text tone="secondary">{text}</Text>

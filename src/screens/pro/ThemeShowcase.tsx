@@ -25,9 +25,7 @@ export const ThemeShowcase = memo(function Showcase({themes}: {themes: readonly 
         backdrop={<ThemeCollage themes={nextThemes} />}
       />
       <View style={styles.caption}>
-        <Text variant="label" style={styles.name}>
-          {theme.name}
-        </Text>
+        <Text variant="label">{theme.name}</Text>
         <Text variant="caption" tone="secondary" isTabular>
           {`${STYLE_NAMES[theme.style]} · ${index + 1} of ${themes.length}`}
         </Text>
@@ -47,9 +45,10 @@ const styles = StyleSheet.create({
   },
   caption: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  name: {flex: 1},
 });

@@ -1,9 +1,8 @@
 import {useWindowDimensions} from 'react-native';
-import {Button} from '../../components/Button';
-import {Row} from '../../components/Row';
 import type {Profile} from '../../domain/profile';
 import {describeProfile} from '../../domain/profiles/describeProfile';
 import {useData} from '../../services/hooks';
+import {ActionRow} from '../shared/ActionRow';
 
 /** On a narrower window the check mark would make the summary wrap. */
 const MIN_WIDTH_FOR_CHECK = 360;
@@ -22,22 +21,19 @@ export function ProfileRow({profile, onEdit, onApply}: ProfileRowProps) {
   const summary = describeProfile(profile);
 
   return (
-    <Row
+    <ActionRow
       icon={icon}
       title={name}
       subtitle={summary}
       label={`Edit ${name}, ${summary}`}
       onPress={() => onEdit(id)}
-      trailing={
-        <Button
-          title={isActive ? 'Active' : 'Apply'}
-          label={isActive ? `${name} is active. Apply again` : `Apply ${name}`}
-          icon={hasCheck ? 'check' : undefined}
-          variant={isActive ? 'filled' : 'tonal'}
-          isCompact
-          onPress={() => onApply(id)}
-        />
-      }
+      action={{
+        title: isActive ? 'Active' : 'Apply',
+        label: isActive ? `${name} is active. Apply again` : `Apply ${name}`,
+        icon: hasCheck ? 'check' : undefined,
+        variant: isActive ? 'filled' : 'tonal',
+        onPress: () => onApply(id),
+      }}
     />
   );
 }

@@ -1,8 +1,7 @@
-import {Button} from '../../components/Button';
-import {Row} from '../../components/Row';
 import type {PermissionKey} from '../../domain/permission';
 import {PERMISSION_CATALOG} from '../../domain/permissionCatalog';
 import {useColors} from '../../theme/ColorsContext';
+import {ActionRow} from '../shared/ActionRow';
 import {useRequestPermissions} from './useRequestPermissions';
 
 function describeRisk(missingKeys: readonly PermissionKey[]): string {
@@ -19,19 +18,16 @@ export function ScheduleAccessRow({missingKeys}: {missingKeys: readonly Permissi
   const requestPermissions = useRequestPermissions();
 
   return (
-    <Row
+    <ActionRow
       icon="alert-triangle"
       iconColor={colors.warningIcon}
       title={describeRisk(missingKeys)}
       subtitle={`Not allowed: ${missingKeys.map(key => PERMISSION_CATALOG[key].name).join(', ')}`}
-      trailing={
-        <Button
-          title="Fix"
-          label="Fix access for schedules"
-          isCompact
-          onPress={() => requestPermissions(missingKeys)}
-        />
-      }
+      action={{
+        title: 'Fix',
+        label: 'Fix access for schedules',
+        onPress: () => requestPermissions(missingKeys),
+      }}
     />
   );
 }

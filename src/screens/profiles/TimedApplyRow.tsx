@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {Button} from '../../components/Button';
 import {Row} from '../../components/Row';
 import {TIMED_APPLY_MINUTES} from '../../domain/automation';
+import {ActionRow} from '../shared/ActionRow';
 import {ProfileChooserSheet} from './ProfileChooserSheet';
 import {useHasAlarmFailed} from './useHasAlarmFailed';
 import type {ProfileActions} from './useProfileActions';
@@ -23,10 +23,10 @@ export function TimedApplyRow({actions}: {actions: ProfileActions}) {
 
   if (restore) {
     return (
-      <Row
+      <ActionRow
         icon="timer"
         {...describeRestore(restore, hasAlarmFailed)}
-        trailing={<Button title="End now" isCompact onPress={actions.endTimed} />}
+        action={{title: 'End now', onPress: actions.endTimed}}
       />
     );
   }

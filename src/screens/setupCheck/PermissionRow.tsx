@@ -1,9 +1,8 @@
-import {Button} from '../../components/Button';
-import {Row} from '../../components/Row';
 import {PERMISSION_CATALOG} from '../../domain/permissionCatalog';
 import type {SetupItem} from '../../domain/setupCheck';
 import {useColors} from '../../theme/ColorsContext';
 import {useRequestPermission} from '../permission/useRequestPermission';
+import {ActionRow} from '../shared/ActionRow';
 
 interface PermissionRowProps {
   item: SetupItem;
@@ -17,22 +16,21 @@ export function PermissionRow({item: {key, isGranted}, isEmphasized = false}: Pe
   const {name, purpose} = PERMISSION_CATALOG[key];
 
   return (
-    <Row
+    <ActionRow
       title={name}
       subtitle={purpose}
       label={`${name}, ${isGranted ? 'allowed' : 'not allowed'}, ${purpose}`}
       icon={isGranted ? 'check-circle' : 'x-circle'}
       iconColor={isGranted ? colors.successIcon : colors.errorIcon}
-      trailing={
-        !isGranted && (
-          <Button
-            title="Fix"
-            label={`Fix ${name}`}
-            variant={isEmphasized ? 'filled' : 'tonal'}
-            isCompact
-            onPress={() => requestPermission(key)}
-          />
-        )
+      action={
+        isGranted
+          ? undefined
+          : {
+              title: 'Fix',
+              label: `Fix ${name}`,
+              variant: isEmphasized ? 'filled' : 'tonal',
+              onPress: () => requestPermission(key),
+            }
       }
     />
   );

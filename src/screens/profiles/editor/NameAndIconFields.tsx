@@ -21,7 +21,7 @@ export function NameAndIconFields({profile, error, onChange}: NameAndIconFieldsP
     <>
       <TextField
         label="Name and icon"
-        placeholder="Reading, Gym, Driving…"
+        placeholder="Gym, Reading…"
         value={profile.name}
         error={error}
         counter={{count: countCharacters(profile.name.trim()), max: MAX_NAME_LENGTH}}
