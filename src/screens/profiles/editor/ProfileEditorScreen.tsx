@@ -6,6 +6,7 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {Deferred} from '../../../components/Deferred';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
+import {useIsKeyboardVisible} from '../../../components/useIsKeyboardVisible';
 import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import {useSnackbar} from '../../../components/useSnackbar';
 import {findBuiltInProfile, findNameError, type Profile} from '../../../domain/profile';
@@ -16,6 +17,7 @@ import {SPACING} from '../../../theme/dimensions';
 import type {ScreenProps} from '../../routes';
 import {StackScreen} from '../../shared/StackScreen';
 import {useDiscardGuard} from '../../shared/useDiscardGuard';
+import {useIsTallWindow} from '../../shared/useIsTallWindow';
 import {useSaveAction} from '../../shared/useSaveAction';
 import {useRequestPermissions} from '../useRequestPermissions';
 import {NameAndIconFields} from './NameAndIconFields';
@@ -28,7 +30,10 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
   const runSave = useSaveAction();
   const showSnackbar = useSnackbar();
   const requestPermissions = useRequestPermissions();
-  const isShortWindow = useIsShortWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTallWindow = useIsTallWindow();
+  // A footer would leave too little height for the name field and its error.
+  const isSaveInAppBar = useIsShortWindow() || (isKeyboardVisible && !isTallWindow);
   const {savedProfile, profile, schedules, hasChanges, changeProfile, setSchedules} =
     useProfileDraft(route.params.profileId);
   const {discardDialog, leaveScreen} = useDiscardGuard(hasChanges);
@@ -67,7 +72,7 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
     <StackScreen
       title={savedProfile?.name ?? 'New profile'}
       actions={
-        isShortWindow && (
+        isSaveInAppBar && (
           <Button
             title="Save"
             variant="filled"
@@ -78,7 +83,7 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
         )
       }
       footer={
-        !isShortWindow && (
+        !isSaveInAppBar && (
           <ButtonRow>
             <Button title="Cancel" onPress={navigation.goBack} />
             <Button title="Save" variant="filled" onPress={save} />

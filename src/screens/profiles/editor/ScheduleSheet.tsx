@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  days: {flexGrow: 1, flexShrink: 1, flexBasis: 312},
+  days: {flexGrow: 1, flexShrink: 1, flexBasis: 328},
 });
