@@ -1,7 +1,13 @@
 import {ChoiceRow} from '../../components/ChoiceRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
-import {GENERIC_GUIDE, MAKER_GUIDES, type MakerGuide} from '../../domain/makerGuides';
+import {useDevice} from '../../device/DeviceContext';
+import {
+  findMakerGuide,
+  GENERIC_GUIDE,
+  MAKER_GUIDES,
+  type MakerGuide,
+} from '../../domain/makerGuides';
 
 interface MakerSheetProps {
   selectedGuide: MakerGuide;
@@ -9,11 +15,15 @@ interface MakerSheetProps {
   onClose(): void;
 }
 
+/** Lists this phone's maker first, so that it is in view without scrolling. */
 export function MakerSheet({selectedGuide, onSelect, onClose}: MakerSheetProps) {
+  const ownGuide = findMakerGuide(useDevice().info);
+  const otherGuides = [...MAKER_GUIDES, GENERIC_GUIDE].filter(guide => guide !== ownGuide);
+
   return (
     <Sheet title="Phone maker" onClose={onClose}>
       <RowGroup>
-        {[...MAKER_GUIDES, GENERIC_GUIDE].map(guide => (
+        {[ownGuide, ...otherGuides].map(guide => (
           <ChoiceRow
             key={guide.name}
             title={guide.name}

@@ -5,12 +5,14 @@ import {Row} from '../../components/Row';
 import {RowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {StepList} from '../../components/StepList';
+import {Text} from '../../components/Text';
 import {useIsShortWindow} from '../../components/useIsShortWindow';
 import {useDevice} from '../../device/DeviceContext';
 import {PERMISSION_CATALOG} from '../../domain/permissionCatalog';
 import {canBeRestricted} from '../../domain/permissionPages';
 import {SPACING} from '../../theme/dimensions';
 import {SheetHeading} from '../shared/SheetHeading';
+import {useHasTwoColumns} from '../shared/useHasTwoColumns';
 import {getObstacleHelp} from './obstacleHelp';
 import {PermissionExplanation} from './PermissionExplanation';
 import type {PermissionRequest} from './permissionRequest';
@@ -25,7 +27,8 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
   const actionTitle = help ? help.actionTitle : (definition.consentTitle ?? 'Continue');
   const mayBeRestricted = request.wasDenied && canBeRestricted(request.key, apiLevel);
   const hasDetails = !help || help.instructions.length > 0;
-  const hasColumns = useIsShortWindow() && hasDetails;
+  const isShortWindow = useIsShortWindow();
+  const hasColumns = useHasTwoColumns() && isShortWindow && hasDetails;
   const dismiss = () => request.finish('dismissed');
 
   return (
@@ -45,10 +48,20 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
       <View style={hasColumns ? styles.columns : styles.stack}>
         <View style={hasColumns && styles.headingColumn}>
           <SheetHeading icon={icon} title={title} summary={summary} />
+          {hasColumns && !help && definition.instruction !== undefined && (
+            <Text variant="caption" tone="secondary" style={styles.instruction}>
+              {definition.instruction}
+            </Text>
+          )}
         </View>
         {hasDetails && (
           <View style={[styles.stack, hasColumns && styles.detailsColumn]}>
-            {!help && <PermissionExplanation definition={definition} />}
+            {!help && (
+              <PermissionExplanation
+                definition={definition}
+                footnote={hasColumns ? undefined : definition.instruction}
+              />
+            )}
             {!help && mayBeRestricted && (
               <RowGroup>
                 <Row
@@ -70,6 +83,7 @@ export function PermissionSheet({request}: {request: PermissionRequest}) {
 const styles = StyleSheet.create({
   stack: {gap: SPACING.lg},
   columns: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
-  headingColumn: {flex: 2},
+  headingColumn: {flex: 2, gap: SPACING.md},
+  instruction: {textAlign: 'center'},
   detailsColumn: {flex: 3},
 });

@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   heading: {paddingHorizontal: SPACING.sm},
   icon: {marginBottom: SPACING.md},
   title: {textAlign: 'center'},
-  summary: {marginTop: SPACING.xs, textAlign: 'center'},
+  summary: {maxWidth: 400, alignSelf: 'center', marginTop: SPACING.xs, textAlign: 'center'},
 });
