@@ -19,10 +19,12 @@ export function ThemedPanel({width, height}: {width: number; height: number}) {
   const {overlay} = useRuntime().device;
   const theme = useActiveTheme();
   const grid = useData(({layout: {gridCols, gridRows}}) => ({gridCols, gridRows}));
+  const tileCellCount = useData(({layout}) => layout.tiles.reduce((sum, {w, h}) => sum + w * h, 0));
+  const isShortWindow = useIsShortWindow();
   const hasWindowBlur = useHasWindowBlur(theme);
   const insets = useSafeAreaInsets();
   const usableWidth = width - insets.left - insets.right;
-  const fit = fitPanel(usableWidth, useIsShortWindow(), grid);
+  const fit = fitPanel(usableWidth, isShortWindow, grid, tileCellCount);
   const margin = getPanelMargin(usableWidth);
   const margins = {...insets, top: insets.top + margin, bottom: insets.bottom + margin};
 

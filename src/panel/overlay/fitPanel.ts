@@ -4,27 +4,38 @@ import {getPanelMargin, getPanelWidth} from '../panelMetrics';
 /** Narrower columns would lose the badges' words and the music card's third button. */
 const MIN_COLUMN_WIDTH = 77;
 const MAX_COLUMN_WIDTH = 100;
-/** The height of a 2×2 tile. */
-const MIN_ROW_COUNT = 2;
+/** Fewer columns would leave the header no room for the profiles. */
+const MIN_COLUMN_COUNT = 6;
+/** The side of the largest tile. Two rows are counted in blocks of its size. */
+const BLOCK_SIDE = 2;
 
 export interface PanelFit {
   width: number;
   grid: Grid;
 }
 
-/** A short window spreads a page's cells over more columns, so that few rows need scrolling. */
-export function fitPanel(windowWidth: number, isShortWindow: boolean, grid: Grid): PanelFit {
+/**
+ * A short window spreads a page over as many columns as show it in two rows, as far as they fit.
+ * `tileCellCount` is the number of cells that the tiles of all pages cover.
+ */
+export function fitPanel(
+  windowWidth: number,
+  isShortWindow: boolean,
+  grid: Grid,
+  tileCellCount: number,
+): PanelFit {
   const maxWidth = Math.floor(windowWidth - 2 * getPanelMargin(windowWidth));
-  const cellCount = grid.gridCols * grid.gridRows;
+  const pageCellCount = grid.gridCols * grid.gridRows;
+  const blockCount = Math.ceil(Math.min(tileCellCount, pageCellCount) / BLOCK_SIDE ** 2);
   const gridCols = Math.min(
+    Math.max(blockCount * BLOCK_SIDE, MIN_COLUMN_COUNT),
     Math.floor(maxWidth / MIN_COLUMN_WIDTH),
-    Math.ceil(cellCount / MIN_ROW_COUNT),
   );
   if (!isShortWindow || gridCols <= grid.gridCols) {
     return {width: getPanelWidth(windowWidth), grid};
   }
   return {
     width: Math.min(maxWidth, gridCols * MAX_COLUMN_WIDTH),
-    grid: {gridCols, gridRows: Math.ceil(cellCount / gridCols)},
+    grid: {gridCols, gridRows: Math.ceil(pageCellCount / gridCols)},
   };
 }
