@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSliderValue} from '../../../components/useSliderValue';
+import type {IconName} from '../../../domain/icon';
 import {useDeviceState, useRuntime} from '../../../services/hooks';
 import {rememberFlashlightLevel, setFlashlightLevel} from '../../../services/tiles/flashlight';
 import {reportTileFailure} from '../../../services/tiles/runTileAction';
@@ -11,7 +12,8 @@ import {usePanelActions} from '../../usePanelActions';
 /** Some cameras have over a hundred levels, which get a continuous track. */
 const MAX_SEGMENT_COUNT = 6;
 
-export function FlashlightLevels({height}: {height: number}) {
+/** `icon` is drawn on a continuous track only. */
+export function FlashlightLevels({height, icon}: {height: number; icon?: IconName}) {
   const runtime = useRuntime();
   const {report} = usePanelActions();
   const {palette, controlRadius} = usePanelStyle();
@@ -39,7 +41,7 @@ export function FlashlightLevels({height}: {height: number}) {
       trackHeight={height}
     >
       {maxLevel > MAX_SEGMENT_COUNT ? (
-        <SliderTrack fraction={slider.value / maxLevel} height={height} />
+        <SliderTrack fraction={slider.value / maxLevel} height={height} icon={icon} />
       ) : (
         <View style={[styles.segments, {height}]}>
           {Array.from({length: maxLevel}, (_, index) => {

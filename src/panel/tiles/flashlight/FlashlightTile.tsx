@@ -4,7 +4,6 @@ import {TILE_CATALOG} from '../../../domain/tileCatalog';
 import {useDeviceState} from '../../../services/hooks';
 import {usePanelStyle} from '../../PanelStyleContext';
 import {PanelPressable} from '../../parts/PanelPressable';
-import {PanelSheet} from '../../parts/PanelSheet';
 import {PanelText} from '../../parts/PanelText';
 import {getCardStyle} from '../../parts/surfaceStyles';
 import {getBadge, TileBadge} from '../../parts/TileBadge';
@@ -15,6 +14,7 @@ import {describeTile, getCardTitleVariant} from '../tileLabels';
 import {useTileSettings} from '../useTileSettings';
 import {useToggle} from '../useToggle';
 import {FlashlightLevels} from './FlashlightLevels';
+import {FlashlightSheet} from './FlashlightSheet';
 
 const {label} = TILE_CATALOG.flashlight;
 
@@ -31,11 +31,7 @@ export function FlashlightTile({size}: {size: TileSize}) {
   function toggleAndRevealLevels() {
     toggle();
     if (hasLevels && isAvailable && !status.isActive) {
-      showSheet(
-        <PanelSheet title={label}>
-          <FlashlightLevels height={56} />
-        </PanelSheet>,
-      );
+      showSheet(<FlashlightSheet />);
     }
   }
 
