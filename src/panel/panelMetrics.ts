@@ -7,7 +7,7 @@ export const MAX_PANEL_WIDTH = 440;
 /** The window's `justifyContent` for each panel position. */
 export const JUSTIFICATIONS = {top: 'flex-start', center: 'center', bottom: 'flex-end'} as const;
 
-const MAX_FONT_SCALE = 1.3;
+export const MAX_FONT_SCALE = 1.3;
 const MIN_ROW_HEIGHT = 80;
 /** The column pitch that the longest badge, and the longest label, need at text scale 1. */
 const BADGE_PITCH = 76;

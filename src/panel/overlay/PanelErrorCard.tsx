@@ -4,6 +4,7 @@ import {PressTarget} from '../../components/PressTarget';
 import {Text} from '../../components/Text';
 import {DARK_COLORS} from '../../theme/colors';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/dimensions';
+import {MAX_FONT_SCALE} from '../panelMetrics';
 import {useReportBounds} from './useReportBounds';
 
 /** Uses nothing from the theme or the layout, since either may have caused the error. */
@@ -13,11 +14,16 @@ export function PanelErrorCard({onRetry}: {onRetry(): void}) {
     <View style={styles.window}>
       <View role="alert" onLayout={reportBounds} style={styles.card}>
         <Icon name="alert-circle" size={48} color={DARK_COLORS.textSecondary} />
-        <Text variant="heading" color={DARK_COLORS.text} style={styles.message}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="heading"
+          color={DARK_COLORS.text}
+          style={styles.message}
+        >
           The panel couldn't be shown. Your settings are safe.
         </Text>
         <PressTarget label="Try again" onPress={onRetry} style={styles.button}>
-          <Text variant="label" color={DARK_COLORS.onAccent}>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="label" color={DARK_COLORS.onAccent}>
             Try again
           </Text>
         </PressTarget>
