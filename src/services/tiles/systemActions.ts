@@ -43,7 +43,7 @@ export async function pressSystemAction(
       return {message: `${TILE_CATALOG[key].label} can't be used while Advanced Protection is on.`};
     case 'disconnected':
       return {
-        message: "Android stopped Sidelight's accessibility service. Turn it off and on again.",
+        message: "Sidelight's accessibility service stopped. Turn it off and on.",
         action: createSettingsAction(runtime, 'accessibility'),
       };
     case null:

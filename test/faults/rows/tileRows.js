@@ -148,7 +148,7 @@ export const TILE_ROWS = [
       expectText("Power menu isn't responding. Try again.");
     },
     retry: tapTile('Power menu'),
-    expectSuccess: () => expectText(/^Android stopped Sidelight's accessibility service/),
+    expectSuccess: () => expectText(/^Sidelight's accessibility service stopped/),
   },
   {
     method: 'battery.getState',
