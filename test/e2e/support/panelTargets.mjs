@@ -1,9 +1,9 @@
 import {CONTROLS, MIN_TARGET_SIZE} from './controls.mjs';
 
-/** The touch area of each control in the panel, and the index of the scroll view that holds it. */
+/** The touch area of each control in the panel, and the index of the layer that holds it. */
 function listPanelTargets(page) {
   return page.locator(`.panel-window ${CONTROLS}`).evaluateAll(elements => {
-    const scrollViews = [];
+    const layers = [];
 
     function measureTarget(element) {
       let {left, top, right, bottom} = element.getBoundingClientRect();
@@ -17,9 +17,12 @@ function listPanelTargets(page) {
         }
         ancestor = ancestor.parentElement;
       }
-      scrollViews.push(ancestor);
-      const scrollViewIndex = scrollViews.indexOf(ancestor);
-      return {label: element.ariaLabel ?? '', left, top, right, bottom, scrollViewIndex};
+      // A layer is a scroll view, or the notice, which covers the header on purpose.
+      const isInNotice = element.parentElement.querySelector('[role="alert"]') !== null;
+      const layer = isInNotice ? element.parentElement : ancestor;
+      layers.push(layer);
+      const layerIndex = layers.indexOf(layer);
+      return {label: element.ariaLabel ?? '', left, top, right, bottom, layerIndex};
     }
 
     return elements
@@ -49,7 +52,7 @@ function findSizeDefects({label, left, top, right, bottom}) {
 
 function findOverlaps(target, laterTargets) {
   return laterTargets
-    .filter(other => other.scrollViewIndex === target.scrollViewIndex && !isCardOf(target, other))
+    .filter(other => other.layerIndex === target.layerIndex && !isCardOf(target, other))
     .map(other => ({label: other.label, ...measureIntersection(target, other)}))
     .filter(({width, height}) => width > 0 && height > 0)
     .map(({label, width, height}) => `${width}x${height} dp overlap: ${target.label} and ${label}`);
