@@ -1,4 +1,4 @@
-import {getPanel, openShade, waitUntil} from './support/actions.mjs';
+import {getPanel, openShade, waitForAnimations, waitUntil} from './support/actions.mjs';
 import {setUpPhones} from './support/setUpPhones.mjs';
 
 const openPhone = setUpPhones();
@@ -7,6 +7,7 @@ async function startCountdown(page) {
   await getPanel(page)
     .getByRole('button', {name: /^Screen recorder,/})
     .click();
+  await waitForAnimations(page);
   for (const name of ['720p', '3 seconds', 'Microphone']) {
     await getPanel(page).getByRole('radio', {name}).click();
   }
