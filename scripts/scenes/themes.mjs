@@ -32,11 +32,11 @@ async function saveTheme(page, name) {
   await pressButton(page, 'Save');
 }
 
-/** In landscape the preview already has the full height, and no button. */
+/** In landscape and on a tablet the preview cannot grow, and has no button. */
 async function enlargePreview(page) {
-  const {width, height} = page.viewportSize();
-  if (width < height) {
-    await pressButton(page, 'Enlarge preview');
+  const button = page.getByRole('button', {name: 'Enlarge preview'});
+  if (await button.isVisible()) {
+    await button.click();
   }
 }
 

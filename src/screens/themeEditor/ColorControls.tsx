@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {RowContent} from '../../components/RowContent';
 import {RowGroup} from '../../components/RowGroup';
+import {Text} from '../../components/Text';
 import {THEME_STYLES} from '../../domain/theme';
 import {createStyleEdits} from '../../domain/themes/themeEdits';
 import {STYLE_DESCRIPTIONS, STYLE_NAMES} from '../../domain/themes/themeLabels';
@@ -20,8 +20,10 @@ export function ColorControls({draft: {theme, edit}, onPickColor}: ColorControls
     <RowGroup>
       <ColorRow theme={theme} colorKey="accent" onPress={onPickColor} />
       <ColorRow theme={theme} colorKey="textColor" onPress={onPickColor} />
-      <View style={styles.styleChoice}>
-        <RowContent title="Style" subtitle={STYLE_DESCRIPTIONS[theme.style]} />
+      <View>
+        <Text variant="row" style={styles.title}>
+          Style
+        </Text>
         <ChoiceChips
           label="Style"
           values={THEME_STYLES}
@@ -29,9 +31,15 @@ export function ColorControls({draft: {theme, edit}, onPickColor}: ColorControls
           value={theme.style}
           onChange={style => edit(createStyleEdits(style))}
         />
+        <Text variant="caption" tone="secondary" style={styles.description}>
+          {STYLE_DESCRIPTIONS[theme.style]}
+        </Text>
       </View>
     </RowGroup>
   );
 }
 
-const styles = StyleSheet.create({styleChoice: {paddingBottom: SPACING.sm}});
+const styles = StyleSheet.create({
+  title: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.md},
+  description: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
+});

@@ -6,7 +6,7 @@ import type {Theme} from '../../domain/theme';
 import {PanelPreview} from '../../panel/PanelPreview';
 import {useHasWindowBlur} from '../../panel/useHasWindowBlur';
 import {useColors} from '../../theme/ColorsContext';
-import {RADIUS, SPACING} from '../../theme/dimensions';
+import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/dimensions';
 import {useActivityViews} from '../shared/ActivityViewsContext';
 import {BackdropShapes} from './BackdropShapes';
 
@@ -14,7 +14,7 @@ interface EditorPreviewProps {
   theme: Theme;
   isLocked: boolean;
   isEnlarged: boolean;
-  /** Omit it where the preview already has the screen's full height. */
+  /** Omit it where the preview cannot grow. */
   onEnlargedChange?: (isEnlarged: boolean) => void;
 }
 
@@ -34,7 +34,11 @@ export const EditorPreview = memo(function Preview({
       <Blur radius={blurRadius} style={styles.fill}>
         <View
           collapsable={false}
-          style={[styles.panelArea, onEnlargedChange && styles.croppedPanelArea]}
+          style={[
+            styles.panelArea,
+            onEnlargedChange && styles.croppedPanelArea,
+            isEnlarged && styles.enlargedPanelArea,
+          ]}
         >
           {panel}
         </View>
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
   panelArea: {flex: 1, padding: 10},
   // A short preview crops the panel's bottom instead of shrinking it until nothing can be judged.
   croppedPanelArea: {minHeight: 280},
+  enlargedPanelArea: {paddingBottom: MIN_TOUCH_SIZE + SPACING.xs},
   sizeButton: {position: 'absolute', right: SPACING.xs, bottom: SPACING.xs},
   sizeButtonDisc: {position: 'absolute', inset: SPACING.xs, borderRadius: RADIUS.pill},
   lock: {position: 'absolute', top: SPACING.sm, right: SPACING.sm, borderRadius: RADIUS.pill},

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
 import {useBackHandler} from '../../components/useBackHandler';
 import {useIsKeyboardVisible} from '../../components/useIsKeyboardVisible';
@@ -21,6 +22,9 @@ import {ReadabilityWarning} from './ReadabilityWarning';
 import {useThemeCommands} from './useThemeCommands';
 import {useThemeDraft} from './useThemeDraft';
 
+/** From this window height the preview shows the panel at its real size above the controls. */
+const FULL_SIZE_PREVIEW_WINDOW_HEIGHT = 1120;
+
 export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>) {
   const runtime = useRuntime();
   const draft = useThemeDraft(() => getInitialTheme(runtime, params));
@@ -28,7 +32,8 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
   const hasTwoColumns = useHasTwoColumns();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isEnlargeRequested, setIsEnlargeRequested] = useState(false);
-  const isPreviewEnlarged = isEnlargeRequested && !hasTwoColumns;
+  const canEnlarge = useSafeAreaFrame().height < FULL_SIZE_PREVIEW_WINDOW_HEIGHT && !hasTwoColumns;
+  const isPreviewEnlarged = isEnlargeRequested && canEnlarge;
   const {theme} = draft;
   const [pickerKey, setPickerKey] = useState<ColorKey | null>(null);
   const pickerField = pickerKey === null ? null : getColorField(theme, pickerKey);
@@ -70,7 +75,7 @@ export function ThemeEditorScreen({route: {params}}: ScreenProps<'ThemeEditor'>)
               theme={theme}
               isLocked={commands.isLocked}
               isEnlarged={isPreviewEnlarged}
-              onEnlargedChange={hasTwoColumns ? undefined : setIsEnlargeRequested}
+              onEnlargedChange={canEnlarge ? setIsEnlargeRequested : undefined}
             />
             {!isKeyboardVisible && theme.blur > 0 && <BlurNote />}
             {!isKeyboardVisible && <ReadabilityWarning theme={theme} onFix={fixContrast} />}
