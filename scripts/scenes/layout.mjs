@@ -61,6 +61,7 @@ export const scenes = [
   }),
   createScene('list', async page => {
     await pressButton(page, 'Show as list');
+    await waitForAnimations(page);
     await getEditorTile(page, 'Music').click();
   }),
   createScene('list-added', async page => {

@@ -1,19 +1,14 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useColors} from '../../theme/ColorsContext';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {StackScreen} from '../shared/StackScreen';
 import {useHasTwoColumns} from '../shared/useHasTwoColumns';
+import {useIsNarrowEditor} from './useIsNarrowEditor';
 
 const TITLE = 'Layout';
 const SIDEBAR_WIDTH = 380;
-/** In a narrower window, five columns of 48 dp targets need the gutter. */
-const MIN_REGULAR_WIDTH = 620;
 
 interface EditorFrameProps {
   actions: ReactNode;
@@ -35,7 +30,7 @@ export function EditorFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const hasTwoColumns = useHasTwoColumns();
-  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowEditor();
 
   if (!hasTwoColumns) {
     return (

@@ -44,6 +44,7 @@ export const CanvasTile = memo(function MovableTile({
     <Animated.View style={[styles.cell, targetFrame, positionStyle]}>
       <PressTarget
         {...getTileControlProps(editor, tile, getPageIndex(tile, metrics))}
+        pressedScale={isLifted ? 1 : undefined}
         style={[styles.fill, {padding: gap / 2}]}
       >
         <View style={styles.fill}>

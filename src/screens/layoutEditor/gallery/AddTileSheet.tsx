@@ -12,7 +12,7 @@ export function AddTileSheet({editor, onClose}: {editor: LayoutEditor; onClose()
 
   return (
     <>
-      <Sheet title="Add tile" isFullHeight onClose={onClose}>
+      <Sheet title="Add tile" isFullHeight isOpen={!isAppPickerOpen} onClose={onClose}>
         <TileGallery
           editor={editor}
           onPressTile={addTile}

@@ -20,14 +20,17 @@ interface GallerySectionProps extends TileSection {
   onPressTile(tile: TilePlacement): void;
 }
 
+/** Packs without holes: short tiles fill a row of four columns, or stack beside the tall ones. */
+function sortByHeight(tiles: readonly TilePlacement[], gridCols: number): TilePlacement[] {
+  return [...tiles].sort((first, second) =>
+    gridCols > 4 ? second.h - first.h : first.h - second.h,
+  );
+}
+
 /** The section's real tiles on a piece of the user's panel. */
 export function GallerySection({title, tiles, editor, onPressTile}: GallerySectionProps) {
   const {theme, palette, metrics} = usePanelStyle();
-  // Tall tiles come last, where they leave no hole beside the short ones.
-  const packedTiles = packTiles(
-    [...tiles].sort((first, second) => first.h - second.h),
-    metrics,
-  );
+  const packedTiles = packTiles(sortByHeight(tiles, metrics.gridCols), metrics);
   const rowCount = Math.max(...packedTiles.map(tile => tile.row + tile.h));
 
   function renderTile(tile: TilePlacement) {

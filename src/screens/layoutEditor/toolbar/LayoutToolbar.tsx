@@ -4,6 +4,7 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {SPACING} from '../../../theme/dimensions';
 import {GridSelector} from '../GridSelector';
+import {useIsNarrowEditor} from '../useIsNarrowEditor';
 import type {LayoutEditor} from '../useLayoutEditor';
 import {Toolbar} from './Toolbar';
 
@@ -26,6 +27,7 @@ export function LayoutToolbar({
   onAddTile,
   onEditOpening,
 }: LayoutToolbarProps) {
+  const isNarrow = useIsNarrowEditor();
   const caption =
     editor.layout.tiles.length > 0
       ? 'Hold a tile to move it.\nTap to resize or remove.'
@@ -52,7 +54,14 @@ export function LayoutToolbar({
     <Toolbar
       caption={caption}
       accessory={accessory}
-      control={<Button title={OPENING_TITLE} icon="smartphone" isCompact onPress={onEditOpening} />}
+      control={
+        <Button
+          title={OPENING_TITLE}
+          icon={isNarrow ? undefined : 'smartphone'}
+          isCompact
+          onPress={onEditOpening}
+        />
+      }
       buttons={
         <Button
           title="Add"

@@ -1,11 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Text} from '../../../components/Text';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/dimensions';
-
-/** On a narrower screen, six 48 dp targets need part of the gutter. */
-const MIN_REGULAR_WIDTH = 328;
+import {useIsNarrowEditor} from '../useIsNarrowEditor';
 
 interface ToolbarProps {
   caption: string;
@@ -25,7 +22,7 @@ export function Toolbar({
   control,
   buttons,
 }: ToolbarProps) {
-  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowEditor();
 
   return (
     <View style={styles.toolbar}>
