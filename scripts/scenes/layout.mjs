@@ -4,6 +4,7 @@ import {
   holdAtEdge,
   liftTile,
   openLayoutEditor,
+  openTileGallery,
   pressButton,
 } from '../../test/e2e/support/layoutEditor.mjs';
 
@@ -22,12 +23,12 @@ function createScene(name, run, setUp) {
 }
 
 async function searchGallery(page, query) {
-  await pressButton(page, 'Add tile');
+  await openTileGallery(page);
   await page.getByRole('searchbox').fill(query);
 }
 
 async function openAppPicker(page) {
-  await pressButton(page, 'Add tile');
+  await openTileGallery(page);
   await page.getByRole('button', {name: /^Choose an app/}).click();
 }
 
@@ -66,11 +67,11 @@ export const scenes = [
   }),
   createScene('list-added', async page => {
     await pressButton(page, 'Show as list');
-    await pressButton(page, 'Add tile');
+    await openTileGallery(page);
     await pressButton(page, 'Add Alarm');
   }),
   createScene('opening', page => pressButton(page, 'Position & animation')),
-  createScene('gallery', page => pressButton(page, 'Add tile')),
+  createScene('gallery', openTileGallery),
   createScene('gallery-search', page => searchGallery(page, 'cl')),
   createScene('gallery-no-match', page => searchGallery(page, 'zzz')),
   createScene('app-picker', openAppPicker),

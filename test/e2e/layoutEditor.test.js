@@ -7,6 +7,7 @@ import {
   holdAtEdge,
   liftTile,
   openLayoutEditor,
+  openTileGallery,
   pressButton,
 } from './support/layoutEditor.mjs';
 import {setUpPhones} from './support/setUpPhones.mjs';
@@ -128,7 +129,7 @@ test('the canvas opens on the page of the tile that the list edited', async () =
 test('the list scrolls to a tile that was just added', async () => {
   const page = await openEditor();
   await pressButton(page, 'Show as list');
-  await pressButton(page, 'Add tile');
+  await openTileGallery(page);
   await pressButton(page, 'Add Alarm');
 
   await waitUntil(async () => {
@@ -182,7 +183,7 @@ test('the app picker mounts only a window of 1,000 apps', async () => {
   const page = await openPhone({scenario: 'ready'});
   await page.evaluate(() => window.sidelight.phone.apps.installMany(1000));
   await openLayoutEditor(page);
-  await pressButton(page, 'Add tile');
+  await openTileGallery(page);
   await page.getByRole('button', {name: /^Choose an app/}).click();
   await page.getByRole('radio', {name: 'App 0001'}).waitFor();
 

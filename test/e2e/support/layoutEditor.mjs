@@ -12,6 +12,12 @@ export async function openLayoutEditor(page) {
   await waitForAnimations(page);
 }
 
+/** Waits for the sheet to stop, since a click is lost when its target moves during the press. */
+export async function openTileGallery(page) {
+  await pressButton(page, 'Add tile');
+  await waitForAnimations(page);
+}
+
 /** A tile of the canvas or a row of the list. Its accessible name goes on with size and page. */
 export function getEditorTile(page, label) {
   return getAppWindow(page).getByRole('button', {name: new RegExp(`^${label}, \\d×\\d`)});
