@@ -9,6 +9,7 @@ const SearchParamsSchema = v.object({
   clock: v.optional(v.picklist(['running', 'frozen']), 'running'),
   frame: v.optional(v.picklist(['auto', 'none']), 'auto'),
   fontScale: v.optional(v.picklist(FONT_SCALES), '1'),
+  keyboard: v.optional(v.picklist(['on', 'off']), 'off'),
 });
 
 /** Throws on a parameter value that is not one of the listed ones. */
@@ -20,6 +21,7 @@ export function parsePreviewOptions(search: string) {
     isClockFrozen: params.clock === 'frozen',
     hasFrame: params.frame === 'auto',
     fontScale: Number(params.fontScale),
+    hasKeyboard: params.keyboard === 'on',
   };
 }
 

@@ -4,6 +4,7 @@
 :root {
   --inset-top: 28px;
   --inset-bottom: 20px;
+  --keyboard-height: 0px;
 }
 
 /* A page cannot set env(safe-area-inset-*). react-native-safe-area-context reads those values as
@@ -30,6 +31,19 @@ body > [style*='safe-area-inset-top'] {
 .layer[inert] {
   visibility: hidden;
   opacity: 0;
+}
+
+/* The app's KeyboardAvoidingView, which react-native-web renders as a plain view. */
+.app-window > * > * > * {
+  padding-bottom: var(--keyboard-height);
+}
+
+.app-window::after {
+  content: '';
+  position: absolute;
+  inset: auto 0 0;
+  height: var(--keyboard-height);
+  background: #85858d;
 }
 
 .panel-window {

@@ -8,6 +8,7 @@ import type {PreviewOptions} from '../previewOptions';
 import {createLocalStore} from './createLocalStore';
 import {installBackHandler} from './installBackHandler';
 import {installFontScale} from './installFontScale';
+import {installKeyboard} from './installKeyboard';
 
 const CLOCK_TICK_MS = 200;
 
@@ -50,7 +51,7 @@ async function applyScenario({phone, runtime}: Simulator, scenario: 'ready' | 'p
 
 /** Runs the app on a fake phone. Each preset is a separate phone with its own saved data. */
 export async function startSimulator(options: PreviewOptions): Promise<Simulator> {
-  const {preset, scenario, isClockFrozen, fontScale} = options;
+  const {preset, scenario, isClockFrozen, fontScale, hasKeyboard} = options;
   const phoneStateKey = `${preset}/phone`;
   const phone = createFakePhone({
     preset,
@@ -61,6 +62,9 @@ export async function startSimulator(options: PreviewOptions): Promise<Simulator
   const sendBackToApp = installBackHandler();
   if (fontScale !== 1) {
     installFontScale(fontScale);
+  }
+  if (hasKeyboard) {
+    installKeyboard();
   }
   const shadeStore = createStore(() => ({isOpen: false}));
 

@@ -1,6 +1,7 @@
 import {scenes as proScenes} from '../../scripts/scenes/pro.mjs';
 import {scenes as profileScenes} from '../../scripts/scenes/profiles.mjs';
 import {launchBrowser, VIEWPORTS} from './support/browser.mjs';
+import {getVisibleRatio} from './support/getVisibleRatio.mjs';
 import {inspectScene} from './support/inspectScene.mjs';
 
 let browser;
@@ -15,16 +16,6 @@ function inspectByName(scenes, sceneName, pageOptions, inspect) {
   return inspectScene(browser, process.env.PREVIEW_URL, scene, pageOptions, inspect);
 }
 
-/** The fraction of `text` that neither the window nor a scroll view clips. */
-function getVisibleRatio(page, text) {
-  return page.getByText(text).evaluate(
-    element =>
-      new Promise(resolve => {
-        new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio)).observe(element);
-      }),
-  );
-}
-
 describe.each(['phone', 'small', 'landscape'])('in the %s viewport', viewportName => {
   test.each([
     ["Pro's last benefit beside a notice", proScenes, 'declined', 'Yours on your next phone too'],
@@ -34,7 +25,7 @@ describe.each(['phone', 'small', 'landscape'])('in the %s viewport', viewportNam
     const pageOptions = {viewport: VIEWPORTS[viewportName]};
 
     const visibleRatio = await inspectByName(scenes, sceneName, pageOptions, page =>
-      getVisibleRatio(page, text),
+      getVisibleRatio(page.getByText(text)),
     );
 
     expect(visibleRatio).toBeCloseTo(1);

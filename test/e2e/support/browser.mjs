@@ -31,14 +31,15 @@ export function launchBrowser() {
 
 /**
  * Opens the simulated phone with empty storage and a frozen clock. `options` takes `scenario`,
- * `device`, `fontScale`, `clock` and `frame` (see dev/previewOptions.ts) and Playwright's context
- * options.
+ * `device`, `fontScale`, `keyboard`, `clock` and `frame` (see dev/previewOptions.ts) and
+ * Playwright's context options.
  */
 export async function openPhonePage(browser, previewUrl, options = {}) {
   const {
     scenario,
     device,
     fontScale,
+    keyboard,
     clock = 'frozen',
     frame = 'none',
     ...contextOptions
@@ -54,6 +55,7 @@ export async function openPhonePage(browser, previewUrl, options = {}) {
     ...(scenario && {scenario}),
     ...(device && {device}),
     ...(fontScale && {fontScale}),
+    ...(keyboard && {keyboard}),
   });
   await page.goto(url.href);
   try {
