@@ -1,12 +1,14 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {Animated, PanResponder} from 'react-native';
 import {EXIT_DURATION_MS, SPRINGS} from '../../theme/motion';
+import {useReducedMotion} from '../useReducedMotion';
 
 const DISMISS_DISTANCE_DP = 96;
 const DISMISS_VELOCITY_DP_PER_MS = 0.8;
 
 /** Spread `panHandlers` on the grip and translate the sheet by `dragOffset`. */
 export function useDragToDismiss(onDismiss: () => void) {
+  const isMotionReduced = useReducedMotion();
   const [dragOffset] = useState(() => new Animated.Value(0));
   // The responder outlives renders: a new one would lose the state of a drag in progress.
   const latestOnDismiss = useRef(onDismiss);
@@ -15,13 +17,13 @@ export function useDragToDismiss(onDismiss: () => void) {
   });
 
   const {panHandlers} = useMemo(() => {
-    const springBack = (delay: number) =>
-      Animated.spring(dragOffset, {
-        ...SPRINGS.sheet,
-        toValue: 0,
-        delay,
-        useNativeDriver: true,
-      }).start();
+    function moveBack(delay: number) {
+      const config = {toValue: 0, delay, useNativeDriver: true};
+      const animation = isMotionReduced
+        ? Animated.timing(dragOffset, {...config, duration: 0})
+        : Animated.spring(dragOffset, {...config, ...SPRINGS.sheet});
+      animation.start();
+    }
 
     return PanResponder.create({
       onStartShouldSetPanResponder: () => true,
@@ -30,14 +32,14 @@ export function useDragToDismiss(onDismiss: () => void) {
         if (dy > DISMISS_DISTANCE_DP || vy > DISMISS_VELOCITY_DP_PER_MS) {
           latestOnDismiss.current();
           // Seen only when the owner keeps the sheet open, to ask about unsaved input.
-          springBack(EXIT_DURATION_MS);
+          moveBack(EXIT_DURATION_MS);
         } else {
-          springBack(0);
+          moveBack(0);
         }
       },
-      onPanResponderTerminate: () => springBack(0),
+      onPanResponderTerminate: () => moveBack(0),
     });
-  }, [dragOffset]);
+  }, [dragOffset, isMotionReduced]);
 
   return {dragOffset, panHandlers};
 }
