@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {BOTTOM_FADE_HEIGHT, BottomFade} from '../../components/BottomFade';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {useColors} from '../../theme/ColorsContext';
@@ -18,7 +19,7 @@ export function LicensesScreen() {
   const {libraries} = licenseData;
 
   return (
-    <StackScreen title="Open-source licenses" isScrollable={false}>
+    <StackScreen title="Open-source licenses" isScrollable={false} isCentered>
       <View style={styles.column}>
         <RecyclingList
           data={libraries}
@@ -47,6 +48,7 @@ export function LicensesScreen() {
           )}
           contentContainerStyle={styles.content}
         />
+        <BottomFade />
       </View>
       {shownLibrary && (
         <LicenseSheet library={shownLibrary} onClose={() => setShownLibrary(null)} />
@@ -57,7 +59,7 @@ export function LicensesScreen() {
 
 const styles = StyleSheet.create({
   column: {...CONTENT_COLUMN, flex: 1},
-  content: {paddingHorizontal: GUTTER, paddingBottom: SPACING.lg},
+  content: {paddingHorizontal: GUTTER, paddingBottom: BOTTOM_FADE_HEIGHT},
   introduction: {paddingTop: SPACING.xs, paddingBottom: SPACING.lg},
   row: {marginBottom: 2, borderRadius: RADIUS.inner, overflow: 'hidden'},
   firstRow: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},

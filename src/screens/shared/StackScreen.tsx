@@ -15,6 +15,8 @@ interface StackScreenProps extends ScreenBodyProps {
   actions?: ReactNode;
   /** Stays in view above the system bar and the keyboard; usually a `ButtonRow`. */
   footer?: ReactNode;
+  /** Aligns the app bar with content in a centered column, as scrolling content is. */
+  isCentered?: boolean;
 }
 
 export function StackScreen({
@@ -22,6 +24,7 @@ export function StackScreen({
   actions,
   footer,
   isScrollable = true,
+  isCentered = isScrollable,
   children,
 }: StackScreenProps) {
   const navigation = useNavigation();
@@ -30,7 +33,7 @@ export function StackScreen({
 
   return (
     <ScreenFrame>
-      <View style={[styles.appBar, isScrollable && CONTENT_COLUMN]}>
+      <View style={[styles.appBar, isCentered && CONTENT_COLUMN]}>
         <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
         <Text
           role="heading"

@@ -42,6 +42,7 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
     <StackScreen
       title={`App for ${label}`}
       isScrollable={false}
+      isCentered
       actions={
         chosenName !== undefined && (
           <Button title="Use default" variant="text" isCompact onPress={() => chooseApp(null)} />
