@@ -1,5 +1,6 @@
 import {scenes as proScenes} from '../../scripts/scenes/pro.mjs';
 import {scenes as profileScenes} from '../../scripts/scenes/profiles.mjs';
+import {waitForAnimations} from './support/actions.mjs';
 import {launchBrowser, VIEWPORTS} from './support/browser.mjs';
 import {getVisibleRatio} from './support/getVisibleRatio.mjs';
 import {inspectScene} from './support/inspectScene.mjs';
@@ -30,6 +31,18 @@ describe.each(['phone', 'small', 'landscape'])('in the %s viewport', viewportNam
 
     expect(visibleRatio).toBeCloseTo(1);
   });
+});
+
+test("a schedule's time error is in view above the keyboard of a small phone", async () => {
+  const pageOptions = {viewport: VIEWPORTS.small, keyboard: 'on'};
+
+  const visibleRatio = await inspectByName(profileScenes, 'schedule', pageOptions, async page => {
+    await page.getByRole('textbox', {name: 'Hour'}).fill('25');
+    await waitForAnimations(page);
+    return getVisibleRatio(page.getByText(/^Enter a time/));
+  });
+
+  expect(visibleRatio).toBeCloseTo(1);
 });
 
 test('the titles of a segmented control have one size at font scale 2', async () => {

@@ -5,6 +5,7 @@ import {useColors} from '../../theme/ColorsContext';
 import {GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING} from '../../theme/dimensions';
 import {BOTTOM_FADE_HEIGHT, BottomFade} from '../BottomFade';
 import {SnackbarAnchor} from '../snackbar/SnackbarAnchor';
+import {useBottomInset} from '../useBottomInset';
 import {useIsKeyboardVisible} from '../useIsKeyboardVisible';
 import {useIsShortWindow} from '../useIsShortWindow';
 import {ModalTitle} from './ModalTitle';
@@ -37,8 +38,7 @@ export function SheetSurface({
   const frame = useSafeAreaFrame();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isHeaderCompact = useIsShortWindow() || isKeyboardVisible;
-  // The keyboard covers the navigation bar.
-  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const [height, setHeight] = useState(frame.height);
   const {dragOffset, panHandlers} = useDragToDismiss(onClose);
   const slideOffset = progress.interpolate({inputRange: [0, 1], outputRange: [height, 0]});

@@ -1,10 +1,10 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../../components/IconButton';
 import {SnackbarAnchor} from '../../components/snackbar/SnackbarAnchor';
 import {Text} from '../../components/Text';
+import {useBottomInset} from '../../components/useBottomInset';
 import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {ScreenBody, type ScreenBodyProps} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
@@ -29,7 +29,7 @@ export function StackScreen({
 }: StackScreenProps) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
 
   return (
     <ScreenFrame>
@@ -47,7 +47,7 @@ export function StackScreen({
         {actions}
       </View>
       <ScreenBody isScrollable={isScrollable}>{children}</ScreenBody>
-      <SnackbarAnchor isActive={isFocused} style={{paddingBottom: insets.bottom}}>
+      <SnackbarAnchor isActive={isFocused} style={{paddingBottom: bottomInset}}>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </SnackbarAnchor>
     </ScreenFrame>

@@ -9,6 +9,7 @@ import {CONTENT_COLUMN, GUTTER, SPACING} from '../../theme/dimensions';
 import {AppPicker} from '../appPicker/AppPicker';
 import type {ScreenProps} from '../routes';
 import {StackScreen} from '../shared/StackScreen';
+import {useIsTypingInSmallWindow} from '../shared/useIsTypingInSmallWindow';
 import {useDeviceAction} from '../shared/useDeviceAction';
 import {usePanelFlowScreen} from '../shared/usePanelFlowScreen';
 import {useSaveAction} from '../shared/useSaveAction';
@@ -18,6 +19,7 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
   const {shortcutKey, launchId} = route.params;
   const runtime = useRuntime();
   const save = useSaveAction();
+  const isTypingInSmallWindow = useIsTypingInSmallWindow();
   const runAction = useDeviceAction();
   const chosenName = useData(({settings}) => settings.shortcutApps[shortcutKey]);
   const isChosenAppMissing = useInstalledApp(chosenName) === null;
@@ -49,11 +51,13 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
         )
       }
     >
-      <Text tone="secondary" maxFontSizeMultiplier={1.4} style={styles.explanation}>
-        {isChosenAppMissing
-          ? `The app you chose is no longer installed. Choose another for the ${label} tile.`
-          : `Choose what the ${label} tile opens. Touch and hold the tile to change it later.`}
-      </Text>
+      {!isTypingInSmallWindow && (
+        <Text tone="secondary" maxFontSizeMultiplier={1.4} style={styles.explanation}>
+          {isChosenAppMissing
+            ? `The app you chose is no longer installed. Choose another for the ${label} tile.`
+            : `Choose what the ${label} tile opens. Touch and hold the tile to change it later.`}
+        </Text>
+      )}
       <AppPicker
         key={launchId}
         selectedPackageNames={chosenName === undefined ? [] : [chosenName]}

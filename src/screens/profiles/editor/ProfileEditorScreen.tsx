@@ -6,7 +6,6 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {Deferred} from '../../../components/Deferred';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
-import {useIsKeyboardVisible} from '../../../components/useIsKeyboardVisible';
 import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import {useSnackbar} from '../../../components/useSnackbar';
 import {findBuiltInProfile, findNameError, type Profile} from '../../../domain/profile';
@@ -17,7 +16,7 @@ import {SPACING} from '../../../theme/dimensions';
 import type {ScreenProps} from '../../routes';
 import {StackScreen} from '../../shared/StackScreen';
 import {useDiscardGuard} from '../../shared/useDiscardGuard';
-import {useIsTallWindow} from '../../shared/useIsTallWindow';
+import {useIsTypingInSmallWindow} from '../../shared/useIsTypingInSmallWindow';
 import {useSaveAction} from '../../shared/useSaveAction';
 import {useRequestPermissions} from '../useRequestPermissions';
 import {NameAndIconFields} from './NameAndIconFields';
@@ -30,10 +29,9 @@ export function ProfileEditorScreen({route, navigation}: ScreenProps<'ProfileEdi
   const runSave = useSaveAction();
   const showSnackbar = useSnackbar();
   const requestPermissions = useRequestPermissions();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const isTallWindow = useIsTallWindow();
+  const isTypingInSmallWindow = useIsTypingInSmallWindow();
   // A footer would leave too little height for the name field and its error.
-  const isSaveInAppBar = useIsShortWindow() || (isKeyboardVisible && !isTallWindow);
+  const isSaveInAppBar = useIsShortWindow() || isTypingInSmallWindow;
   const {savedProfile, profile, schedules, hasChanges, changeProfile, setSchedules} =
     useProfileDraft(route.params.profileId);
   const {discardDialog, leaveScreen} = useDiscardGuard(hasChanges);

@@ -3,8 +3,9 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import {useColors} from '../../../theme/ColorsContext';
-import {RADIUS} from '../../../theme/dimensions';
+import {RADIUS, SPACING} from '../../../theme/dimensions';
 import {INPUT_TEXT} from '../../../theme/typography';
+import {useIsTypingInSmallWindow} from '../../shared/useIsTypingInSmallWindow';
 
 interface TimeUnitFieldProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -29,16 +30,19 @@ export function TimeUnitField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const isShortWindow = useIsShortWindow();
+  const hasSteppers = !useIsTypingInSmallWindow();
   const validBorderColor = isFocused ? colors.accent : colors.surface;
   const borderColor = hasError ? colors.errorIcon : validBorderColor;
 
   return (
-    <View style={styles.column}>
-      <IconButton
-        icon="chevron-up"
-        label={`Later ${label.toLowerCase()}`}
-        onPress={() => onStep(1)}
-      />
+    <View style={[styles.column, !hasSteppers && styles.withoutSteppers]}>
+      {hasSteppers && (
+        <IconButton
+          icon="chevron-up"
+          label={`Later ${label.toLowerCase()}`}
+          onPress={() => onStep(1)}
+        />
+      )}
       <View
         style={[
           styles.box,
@@ -64,11 +68,13 @@ export function TimeUnitField({
           style={[styles.input, isShortWindow && styles.smallInput, {color: colors.text}]}
         />
       </View>
-      <IconButton
-        icon="chevron-down"
-        label={`Earlier ${label.toLowerCase()}`}
-        onPress={() => onStep(-1)}
-      />
+      {hasSteppers && (
+        <IconButton
+          icon="chevron-down"
+          label={`Earlier ${label.toLowerCase()}`}
+          onPress={() => onStep(-1)}
+        />
+      )}
     </View>
   );
 }
@@ -84,6 +90,7 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },
+  withoutSteppers: {paddingVertical: SPACING.md},
   smallBox: {width: 76, height: 64},
   smallInput: {fontSize: 36},
 });
