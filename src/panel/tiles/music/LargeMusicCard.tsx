@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../../theme/dimensions';
 import {getCardWidth} from '../../panelMetrics';
 import {usePanelStyle} from '../../PanelStyleContext';
-import {getCardStyle} from '../../parts/surfaceStyles';
 import {getCardTitleVariant} from '../tileLabels';
+import {ArtworkCard} from './ArtworkCard';
 import {ExpandButton} from './ExpandButton';
 import {PlaybackControls} from './PlaybackControls';
 import {SeekBar} from './SeekBar';
@@ -13,10 +13,10 @@ import type {MusicPlayer} from './useMusicPlayer';
 
 /** The 2×2 tile: three rows of targets, for the artwork, the seek bar and the buttons. */
 export function LargeMusicCard({player}: {player: MusicPlayer}) {
-  const style = usePanelStyle();
-  const {cardPadding, shapeSize, isCompact} = style.metrics;
+  const {metrics} = usePanelStyle();
+  const {cardPadding, shapeSize, isCompact} = metrics;
   return (
-    <View style={[getCardStyle(style), styles.card]}>
+    <ArtworkCard artworkUri={player.session.artworkUri} style={styles.card}>
       <View style={styles.header}>
         <ExpandButton
           player={player}
@@ -38,9 +38,9 @@ export function LargeMusicCard({player}: {player: MusicPlayer}) {
       <PlaybackControls
         player={player}
         playSize={36}
-        maxButtonCount={Math.floor(getCardWidth(style.metrics) / MIN_TOUCH_SIZE)}
+        maxButtonCount={Math.floor(getCardWidth(metrics) / MIN_TOUCH_SIZE)}
       />
-    </View>
+    </ArtworkCard>
   );
 }
 

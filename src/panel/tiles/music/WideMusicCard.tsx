@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../../theme/dimensions';
 import {getCardWidth} from '../../panelMetrics';
 import {usePanelStyle} from '../../PanelStyleContext';
-import {getCardStyle} from '../../parts/surfaceStyles';
+import {ArtworkCard} from './ArtworkCard';
 import {ExpandButton} from './ExpandButton';
 import {PlaybackControls} from './PlaybackControls';
 import {TrackText} from './TrackText';
@@ -12,11 +12,11 @@ const SHAPE_SIZE = 32;
 
 /** The 2×1 tile. It is high enough for one row of targets: the artwork and the buttons. */
 export function WideMusicCard({player}: {player: MusicPlayer}) {
-  const style = usePanelStyle();
-  const {cardPadding} = style.metrics;
-  const buttonCount = Math.min(Math.floor(getCardWidth(style.metrics) / MIN_TOUCH_SIZE) - 1, 3);
+  const {metrics} = usePanelStyle();
+  const {cardPadding} = metrics;
+  const buttonCount = Math.min(Math.floor(getCardWidth(metrics) / MIN_TOUCH_SIZE) - 1, 3);
   return (
-    <View style={[getCardStyle(style), styles.card]}>
+    <ArtworkCard artworkUri={player.session.artworkUri} style={styles.card}>
       <View style={[styles.text, {paddingHorizontal: cardPadding}]}>
         <TrackText player={player} titleVariant="label" artistVariant="caption" />
       </View>
@@ -30,7 +30,7 @@ export function WideMusicCard({player}: {player: MusicPlayer}) {
           <PlaybackControls player={player} playSize={SHAPE_SIZE} maxButtonCount={buttonCount} />
         </View>
       </View>
-    </View>
+    </ArtworkCard>
   );
 }
 
