@@ -1,6 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
+import {useHasLargeText} from '../../components/useHasLargeText';
 import {TILE_CATALOG} from '../../domain/tileCatalog';
 import {useData, useRuntime} from '../../services/hooks';
 import {setShortcutApp, startShortcut} from '../../services/tiles/shortcuts';
@@ -20,6 +22,7 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
   const runtime = useRuntime();
   const save = useSaveAction();
   const isTypingInSmallWindow = useIsTypingInSmallWindow();
+  const hasLargeText = useHasLargeText();
   const runAction = useDeviceAction();
   const chosenName = useData(({settings}) => settings.shortcutApps[shortcutKey]);
   const isChosenAppMissing = useInstalledApp(chosenName) === null;
@@ -40,16 +43,19 @@ export function ShortcutAppScreen({navigation, route}: ScreenProps<'ShortcutApp'
     }
   }
 
+  // With large text a titled button would cut the screen's title short.
+  const resetButton = hasLargeText ? (
+    <IconButton icon="rotate-ccw" label="Use default" onPress={() => chooseApp(null)} />
+  ) : (
+    <Button title="Use default" variant="text" isCompact onPress={() => chooseApp(null)} />
+  );
+
   return (
     <StackScreen
       title={`App for ${label}`}
       isScrollable={false}
       isCentered
-      actions={
-        chosenName !== undefined && (
-          <Button title="Use default" variant="text" isCompact onPress={() => chooseApp(null)} />
-        )
-      }
+      actions={chosenName !== undefined && resetButton}
     >
       {!isTypingInSmallWindow && (
         <Text tone="secondary" maxFontSizeMultiplier={1.4} style={styles.explanation}>
