@@ -39,7 +39,7 @@ export const ThemeCard = memo(function GalleryCard({
     >
       <ThemeThumbnail theme={theme} size={size} />
       <View style={[styles.caption, hasLargeText && styles.wrapping]}>
-        <Text variant="label" numberOfLines={1} style={styles.name}>
+        <Text variant="label" numberOfLines={hasLargeText ? 2 : 1} style={styles.name}>
           {theme.name}
         </Text>
         {isActive && <Icon name="check-circle" size={18} />}

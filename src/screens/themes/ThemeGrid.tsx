@@ -9,7 +9,7 @@ import {useTabScreenWidth} from '../shared/useTabScreenWidth';
 import {ThemeCard} from './ThemeCard';
 
 const MIN_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 150;
+const MIN_COLUMN_WIDTH = 168;
 const COLUMN_GAP = SPACING.md;
 
 /** Each column includes half a gap on both sides. */
