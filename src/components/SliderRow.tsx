@@ -6,7 +6,7 @@ import {Text} from './Text';
 
 interface SliderRowProps extends Omit<SliderInputProps, 'label' | 'valueText'> {
   title: string;
-  /** Follows the number: "%" or " dp". */
+  /** Follows the number, as "%" does. */
   unit?: string;
 }
 

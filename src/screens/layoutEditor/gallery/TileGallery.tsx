@@ -6,7 +6,6 @@ import {EmptyState} from '../../../components/EmptyState';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
 import {SearchField} from '../../../components/SearchField';
-import {useIsShortWindow} from '../../../components/useIsShortWindow';
 import type {TilePlacement} from '../../../domain/layout';
 import {listGallerySections} from '../../../domain/layoutEditing/tileGallery';
 import {TILE_KEYS} from '../../../domain/tileKeys';
@@ -27,7 +26,6 @@ export function TileGallery({editor, onPressTile, onShowAllApps}: TileGalleryPro
   const {layout, installedApps} = editor;
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const isShortWindow = useIsShortWindow();
   const [query, setQuery] = useState('');
   const width = Math.min(frame.width - insets.left - insets.right, MAX_CONTENT_WIDTH) - 2 * GUTTER;
   // A page this tall holds any section whole.
@@ -71,7 +69,7 @@ export function TileGallery({editor, onPressTile, onShowAllApps}: TileGalleryPro
             icon="search"
             title="Nothing found"
             message="No tile or app has that name."
-            action={isShortWindow ? undefined : {title: 'Choose an app', onPress: onShowAllApps}}
+            action={{title: 'Choose an app', onPress: onShowAllApps}}
           />
         )}
       </ScrollView>
