@@ -7,6 +7,7 @@
 import {readdir} from 'node:fs/promises';
 import {availableParallelism} from 'node:os';
 import {basename, join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {parseArgs} from 'node:util';
 import {launchBrowser, VIEWPORTS} from '../test/e2e/support/browser.mjs';
 import {inspectScene} from '../test/e2e/support/inspectScene.mjs';
@@ -14,6 +15,7 @@ import {startPreviewServer} from '../test/e2e/support/startPreviewServer.mjs';
 import {writeContactSheet} from './contactSheet.mjs';
 
 const SCENE_DIRECTORY = new URL('scenes/', import.meta.url);
+const SCENE_TIMEOUT_MS = 120_000;
 
 const DEFAULT_VARIANTS = {
   light: {viewport: VIEWPORTS.phone, colorScheme: 'light'},
@@ -66,10 +68,21 @@ async function loadFeatures(filters) {
   return features;
 }
 
+/** Chromium's renderer can hang, and Playwright's `evaluate` has no timeout. */
+async function rejectAfterTimeout() {
+  await sleep(SCENE_TIMEOUT_MS, null, {ref: false});
+  throw new Error(`The page did not finish within ${SCENE_TIMEOUT_MS} ms`);
+}
+
 function captureScene(browser, previewUrl, scene, variant, outputPath) {
-  return inspectScene(browser, previewUrl, scene, {deviceScaleFactor: 2, ...variant}, page =>
-    page.screenshot({path: outputPath, animations: 'disabled'}),
+  const capture = inspectScene(
+    browser,
+    previewUrl,
+    scene,
+    {deviceScaleFactor: 2, ...variant},
+    page => page.screenshot({path: outputPath, animations: 'disabled'}),
   );
+  return Promise.race([capture, rejectAfterTimeout()]);
 }
 
 /** A scene that fails is reported and sets the exit code; the other scenes are still captured. */
