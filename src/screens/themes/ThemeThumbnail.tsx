@@ -21,9 +21,7 @@ interface ThemeThumbnailProps {
   size: number;
 }
 
-/** A schematic panel in `theme`: decorative, without device state, and cheap enough for a list. */
-export const ThemeThumbnail = memo(function Thumbnail({theme, size}: ThemeThumbnailProps) {
-  const {Gradient} = useDevice().views;
+function SchematicPanel({theme, size}: ThemeThumbnailProps) {
   const panelSize = Math.round(size * PANEL_SIZE_RATIO);
   const scaledTheme = useMemo(() => {
     const scale = panelSize / PREVIEW_PANEL_WIDTH;
@@ -35,23 +33,27 @@ export const ThemeThumbnail = memo(function Thumbnail({theme, size}: ThemeThumbn
   }, [theme, panelSize]);
 
   return (
+    <PanelStyleProvider theme={scaledTheme} grid={THUMBNAIL_GRID} width={panelSize} hasWindowBlur>
+      <View style={{width: panelSize, height: panelSize}}>
+        <PanelBackground />
+        <ThumbnailTiles panelSize={panelSize} />
+      </View>
+    </PanelStyleProvider>
+  );
+}
+
+/** A schematic panel in `theme`: decorative, without device state, and cheap enough for a list. */
+export const ThemeThumbnail = memo(function Thumbnail({theme, size}: ThemeThumbnailProps) {
+  const {Gradient} = useDevice().views;
+
+  return (
     <View
       aria-hidden
       style={[styles.frame, {width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO}]}
     >
       <Gradient colors={getPreviewBackdrop(theme)} style={StyleSheet.absoluteFill} />
       <Deferred>
-        <PanelStyleProvider
-          theme={scaledTheme}
-          grid={THUMBNAIL_GRID}
-          width={panelSize}
-          hasWindowBlur
-        >
-          <View style={{width: panelSize, height: panelSize}}>
-            <PanelBackground />
-            <ThumbnailTiles panelSize={panelSize} />
-          </View>
-        </PanelStyleProvider>
+        <SchematicPanel theme={theme} size={size} />
       </Deferred>
     </View>
   );
