@@ -9,12 +9,10 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import Gamepad from 'lucide-react-native/icons/gamepad-2';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Nfc from 'lucide-react-native/icons/nfc';
-import Palette from 'lucide-react-native/icons/palette';
 import Plane from 'lucide-react-native/icons/plane';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Scan from 'lucide-react-native/icons/scan';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Signal from 'lucide-react-native/icons/signal';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -23,7 +21,10 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type {IconName, LucideIconName} from '../domain/icon';
 
-/** Imported one by one, because Metro would bundle all of Lucide from its index. */
+/**
+ * Imported one by one, because Metro would bundle all of Lucide from its index. Each is several SVG
+ * views where a Feather icon is one glyph, so Home and the tab bar use none.
+ */
 export const LUCIDE_ICONS: Record<LucideIconName, LucideIcon> = {
   accessibility: Accessibility,
   'alarm-clock': AlarmClock,
@@ -35,12 +36,10 @@ export const LUCIDE_ICONS: Record<LucideIconName, LucideIcon> = {
   gamepad: Gamepad,
   'grip-vertical': GripVertical,
   nfc: Nfc,
-  palette: Palette,
   plane: Plane,
   'qr-code': QrCode,
   'radio-tower': RadioTower,
   scan: Scan,
-  'shield-check': ShieldCheck,
   signal: Signal,
   sparkles: Sparkles,
   'sticky-note': StickyNote,

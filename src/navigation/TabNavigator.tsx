@@ -29,7 +29,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Themes"
         getComponent={() => ThemesScreen}
-        options={createTabOptions('palette')}
+        options={createTabOptions('droplet')}
       />
       <Tab.Screen
         name="Profiles"

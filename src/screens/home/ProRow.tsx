@@ -15,7 +15,7 @@ export function ProRow() {
 
   return (
     <Row
-      icon="sparkles"
+      icon="star"
       title="Sidelight Pro"
       subtitle={subtitle}
       hasChevron

@@ -24,7 +24,7 @@ export function SetupCheckRow() {
 
   return (
     <Row
-      icon={hasProblem ? 'alert-circle' : 'shield-check'}
+      icon={hasProblem ? 'alert-circle' : 'shield'}
       iconColor={hasProblem ? colors.warningIcon : undefined}
       title="Setup check"
       subtitle={summarizeCheck(check)}

@@ -8,7 +8,7 @@ export function ThemeRow() {
 
   return (
     <Row
-      icon="palette"
+      icon="droplet"
       title="Theme"
       subtitle={name}
       hasChevron

@@ -12,7 +12,7 @@ export function ProBenefits({isUnlocked}: {isUnlocked: boolean}) {
   const themes = listPremiumThemes();
   const styleCount = new Set(themes.map(theme => theme.style)).size;
   const benefits: {icon: IconName; text: string}[] = [
-    {icon: 'palette', text: `${themes.length} Pro themes in ${styleCount} styles`},
+    {icon: 'droplet', text: `${themes.length} Pro themes in ${styleCount} styles`},
     {icon: 'eye-off', text: 'No more ads'},
     {icon: 'heart', text: 'Yours on your next phone too'},
   ];

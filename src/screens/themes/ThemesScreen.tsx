@@ -44,7 +44,7 @@ export function ThemesScreen({
       return (
         <ScreenBody>
           <EmptyState
-            icon="palette"
+            icon="droplet"
             title="No themes of your own yet"
             message="Change any theme and save it, or import a code from a friend."
             action={{title: 'Create a theme', variant: 'filled', onPress: createTheme}}

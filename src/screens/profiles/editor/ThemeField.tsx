@@ -25,7 +25,7 @@ export function ThemeField({themeId, onChange}: ThemeFieldProps) {
   return (
     <>
       <Row
-        icon="palette"
+        icon="droplet"
         title={SETTING_NAMES.theme}
         subtitle={outcome === 'applied' ? undefined : describeResult({setting: 'theme', outcome})}
         value={themeId === null ? 'Leave' : themes.find(({id}) => id === themeId)?.name}

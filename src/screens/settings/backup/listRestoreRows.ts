@@ -30,7 +30,7 @@ function createCountRow(icon: IconName, noun: string, count: number, currentCoun
 /** What `backup` holds, each with the part of `current` that it replaces. */
 export function listRestoreRows(backup: Backup, current: UserData): RestoreRow[] {
   return [
-    createCountRow('palette', 'saved theme', backup.themes.length, current.themes.length),
+    createCountRow('droplet', 'saved theme', backup.themes.length, current.themes.length),
     createCountRow(
       'briefcase',
       'profile',
