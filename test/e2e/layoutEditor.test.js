@@ -74,8 +74,13 @@ test.each([
   expect(bluetooth.x).toBeLessThan(wifi.x);
 });
 
-test.each(['small', 'landscape'])('a drop hits its cell on a %s screen', async viewportName => {
-  const page = await openEditor({viewport: VIEWPORTS[viewportName]});
+test.each([
+  ['a small screen', {viewport: VIEWPORTS.small}],
+  ['a landscape screen', {viewport: VIEWPORTS.landscape}],
+  ['a canvas that is scrolled', {viewport: VIEWPORTS.small, fontScale: 2}],
+])('a drop hits its cell on %s', async (_description, pageOptions) => {
+  const page = await openEditor(pageOptions);
+  await getEditorTile(page, 'Camera').scrollIntoViewIfNeeded();
   const target = await getCenter(getEditorTile(page, 'Sound'));
   await liftTile(page, 'Camera');
   await releaseAt(page, target);
@@ -152,19 +157,6 @@ describe.each([
 
     expect(await findControlDefects(page)).toEqual([]);
     expect(await findOverlappingTiles(page)).toEqual([]);
-  });
-});
-
-test('a drop hits its cell on a canvas that is scrolled', async () => {
-  const page = await openEditor({viewport: VIEWPORTS.small, fontScale: 2});
-  await getEditorTile(page, 'Camera').scrollIntoViewIfNeeded();
-  const target = await getCenter(getEditorTile(page, 'Sound'));
-  await liftTile(page, 'Camera');
-  await releaseAt(page, target);
-
-  await waitUntil(async () => {
-    const {x, y} = await getCenter(getEditorTile(page, 'Camera'));
-    expect(Math.hypot(x - target.x, y - target.y)).toBeLessThan(1);
   });
 });
 
